@@ -1,0 +1,16 @@
+export const accountProblems = {
+  'bad-signature': { status: 400, title: 'The request’s signature is missing or wrong.' },
+  'clock-skew': { status: 400, title: 'The phone’s clock differs from the server’s.' },
+  'signed-out': { status: 401, title: 'Please sign in again.' },
+  'session-expired': { status: 401, title: 'It has been a while, so please sign in again.' },
+  'unknown-licence': { status: 401, title: 'The lodge does not know this device.' },
+  revoked: { status: 403, title: 'This device has been removed by your lodge' },
+  'unknown-lodge': { status: 404, title: 'No lodge found' },
+  'challenge-over': { status: 410, title: 'This sign-in has timed out. Please start again.' },
+  'wrong-credentials': { status: 422, title: 'That username or password is not right.' },
+  'wrong-password': { status: 422, title: 'That is not your current password.' },
+  'wrong-code': { status: 422, title: 'That code is not right.' },
+  'lodge-suspended': { status: 423, title: 'This lodge is suspended.' },
+  'locked-out': { status: 429, title: 'Too many wrong tries. Please wait 5 minutes.' },
+  'code-not-sent': { status: 503, title: 'Your code could not be sent. Please try again.' },
+};
