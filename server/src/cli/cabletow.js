@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import fs from 'node:fs';
 import { Command } from 'commander';
+import { manifest } from '../manifest.js';
 
-const manifest = JSON.parse(fs.readFileSync(new URL('../../../package.json', import.meta.url)));
 const commandsFolder = new URL('commands/', import.meta.url);
 
 const program = new Command('cabletow')
