@@ -1,0 +1,8 @@
+import { ITEM_TYPES } from '#protocol/content';
+import { choice, count, fields, id, listOf } from '#server/schemas';
+
+export const routeCursor = { ...count, maximum: Number.MAX_SAFE_INTEGER };
+
+export const pushRoute = fields({ lodgeId: id, itemType: choice(ITEM_TYPES), itemId: id });
+
+export const newRoutes = fields({ routes: listOf(pushRoute), routeCursor });
