@@ -1,0 +1,45 @@
+import { DAY } from '#protocol/time';
+
+const formatters = new Map();
+
+// Hermes leans on each platform's own formatter, and the two agree only on `format` with numeric
+// fields. So Intl supplies the digits here, and the words come from our own tables.
+function formatterFor(timeZone) {
+  if (!formatters.has(timeZone)) {
+    const formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hour12: false,
+    });
+    formatters.set(timeZone, formatter);
+  }
+  return formatters.get(timeZone);
+}
+
+/** What the calendar and the clock on a wall in `zone` show at that moment. */
+export function wallClock(at, zone) {
+  const digits = formatterFor(zone).format(new Date(at)).match(/\d+/g);
+  const [month, day, year, hour, minute] = digits.map(Number);
+  const midnight = new Date(Date.UTC(year, month - 1, day));
+  return {
+    year,
+    month,
+    day,
+    hour: hour % 24,
+    minute,
+    weekday: midnight.getUTCDay(),
+    dayNumber: midnight.getTime() / DAY,
+  };
+}
+
+/** "2027-03" for a UTC ISO time. No zone changes the month of a date well inside it. */
+export function monthOf(wireTime, zone) {
+  const utcDay = Number(wireTime.slice(8, 10));
+  if (utcDay > 1 && utcDay < 28) return wireTime.slice(0, 7);
+  const { year, month } = wallClock(wireTime, zone);
+  return `${year}-${String(month).padStart(2, '0')}`;
+}
