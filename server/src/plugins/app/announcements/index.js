@@ -34,6 +34,7 @@ async function announcements(app) {
       deleteByItem.run(itemId);
       insert.run({ lodgeId, position, itemType, itemId, minDegree });
       app.sync.touch('routeCursor', lodgeId);
+      app.push.sendAfterCommit({ lodgeId, itemType, itemId });
     },
 
     /** Call inside the write that changes who may see the item. */
