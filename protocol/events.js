@@ -15,3 +15,18 @@ export const EVENT_LIMITS = {
   cancelReason: 300,
   guestAllowance: 50,
 };
+
+/** A change to one of these is pointed out to members. */
+export const TOLD_FIELDS = [
+  'startAt',
+  'endAt',
+  'location',
+  'rsvpDeadline',
+  'guestAllowance',
+  'hasMeal',
+  'diningCost',
+  'dress',
+  'title',
+  'type',
+  'description',
+];
