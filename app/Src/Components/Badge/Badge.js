@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import Text from '../Text/Text';
+import useStyles from './BadgeStyles';
+
+const MOST_SHOWN = 99;
+
+export default function Badge({ count, label = `${count} unread` }) {
+  const styles = useStyles();
+  if (!count) return null;
+  return (
+    <View accessible role="img" aria-label={label} style={styles.badge}>
+      <Text bold variant="caption" maxFontSizeMultiplier={1.2} style={styles.count}>
+        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+import OtpBoxes from 'react-native-otp-textinput';
+import Animated from 'react-native-reanimated';
+import { feelRefusal } from '../../Device/haptics';
+import { useLook } from '../../Theme';
+import FieldError from '../FieldError/FieldError';
+import { CODE_LENGTH, codeAfter } from './codeAfter';
+import useStyles from './CodeFieldStyles';
+import useShake from './useShake';
+
+// `setValue` puts the caret in the last character's box and draws no line break, so a closing one
+// moves the caret on to the first empty box.
+const draw = (boxes, code) => boxes?.setValue(`${code}\n`, code.length === CODE_LENGTH);
+
+/**
+ * Six boxes that act as one field. The library's own key handling keeps only the first digit of a
+ * pasted or autofilled code, so the code is kept here and the library draws it.
+ */
+export default function CodeField({
+  label = 'Code',
+  onChange,
+  onComplete,
+  error,
+  disabled,
+  autoFocus,
+  ref,
+}) {
+  const { dark, colors, tones, growth } = useLook();
+  const styles = useStyles();
+  const [shaking, shake] = useShake();
+  const boxes = useRef(null);
+  const code = useRef('');
+
+  const change = (next) => {
+    if (next === code.current) return;
+    code.current = next;
+    draw(boxes.current, next);
+    onChange?.(next);
+    if (next.length === CODE_LENGTH) onComplete?.(next);
+  };
+
+  useImperativeHandle(ref, () => ({
+    clear: () => change(''),
+    reject() {
+      feelRefusal();
+      shake();
+      change('');
+    },
+  }));
+
+  useEffect(() => {
+    if (autoFocus && !disabled) draw(boxes.current, code.current);
+  }, [autoFocus, disabled]);
+
+  return (
+    <View style={styles.field}>
+      <Animated.View style={shaking}>
+        <OtpBoxes
+          ref={boxes}
+          inputCount={CODE_LENGTH}
+          aria-label={label}
+          autoComplete="one-time-code"
+          keyboardType="number-pad"
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxLength={undefined}
+          maxFontSizeMultiplier={growth.title}
+          disabled={disabled}
+          onFocus={() => draw(boxes.current, code.current)}
+          onChangeText={(text) => change(codeAfter(code.current, text))}
+          onKeyPress={({ nativeEvent }) => {
+            if (nativeEvent.key === 'Backspace') change(code.current.slice(0, -1));
+          }}
+          tintColor={disabled ? colors.outline : tones.primary.text}
+          offTintColor={error ? tones.error.text : colors.outline}
+          containerStyle={styles.boxes}
+          textInputStyle={[styles.box, disabled && styles.disabled]}
+        />
+      </Animated.View>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { View } from 'react-native';
+import useStyles from './DividerStyles';
+
+export default function Divider() {
+  return <View style={useStyles().line} />;
+}

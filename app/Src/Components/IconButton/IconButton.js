@@ -1,0 +1,17 @@
+import Icon from '../Icon/Icon';
+import Touchable from '../Touchable/Touchable';
+import useStyles from './IconButtonStyles';
+
+export default function IconButton({ icon, label, onPress, tone = 'primary', filled, disabled }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, filled && styles.filled, disabled && styles.disabled]}
+    >
+      <Icon name={icon} size={24} tone={tone} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,7 @@
+import { makeStyles } from '../../Theme';
+
+export default makeStyles(({ space }) => ({
+  gap: { height: space.md },
+  header: { gap: space.md, paddingBottom: space.lg },
+  footer: { gap: space.md, paddingTop: space.lg },
+}));

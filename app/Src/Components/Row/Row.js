@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useLargeText } from '../../Theme';
+import Icon from '../Icon/Icon';
+import IconDisc from '../IconDisc/IconDisc';
+import Text from '../Text/Text';
+import Touchable from '../Touchable/Touchable';
+import useStyles from './RowStyles';
+
+function RowContent({ title, subtitle, icon, leading, trailing, tone, children }) {
+  const styles = useStyles();
+  const stacked = useLargeText();
+  return (
+    <View style={stacked ? styles.stacked : styles.inLine}>
+      {leading}
+      {icon && !stacked && <IconDisc icon={icon} tone={tone} size={40} />}
+      <View style={stacked ? styles.wordsStacked : styles.wordsInLine}>
+        <Text bold tone={tone}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children ? <View style={styles.extras}>{children}</View> : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+export default function Row({ onPress, label, chevron = true, selected, disabled, ...content }) {
+  const styles = useStyles();
+  const row = [styles.row, selected && styles.selected];
+  if (!onPress) {
+    return (
+      <View style={row}>
+        <RowContent {...content} />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      onPress={onPress}
+      label={label}
+      disabled={disabled}
+      style={[row, disabled && styles.disabled]}
+    >
+      <RowContent {...content} />
+      {chevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,3 @@
+import { makeStyles } from '../../Theme';
+
+export default makeStyles(({ space }) => ({ section: { gap: space.md, marginTop: space.xs } }));

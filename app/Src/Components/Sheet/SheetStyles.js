@@ -1,0 +1,20 @@
+import { makeStyles } from '../../Theme';
+
+export default makeStyles(({ colors, space, radius }) => ({
+  ground: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+  content: { gap: space.md, paddingHorizontal: space.gutter },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,34 @@
+import { Pressable, Switch, View } from 'react-native';
+import { useLargeText, useLook } from '../../Theme';
+import Row from '../Row/Row';
+import useStyles from './SwitchRowStyles';
+
+/** The words toggle it too, since the phone's own switch is small for a thumb. */
+export default function SwitchRow({ value, onChange, disabled, ...row }) {
+  const { colors, tones } = useLook();
+  const styles = useStyles();
+  const stacked = useLargeText();
+  return (
+    <View style={!stacked && styles.inLine}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => disabled || onChange(!value)}
+        style={!stacked && styles.words}
+      >
+        <Row {...row} />
+      </Pressable>
+      <View style={stacked ? styles.under : styles.beside}>
+        <Switch
+          aria-label={row.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          trackColor={{ false: colors.outline, true: tones.primary.fill }}
+          ios_backgroundColor={colors.outline}
+          thumbColor={colors.paper}
+        />
+      </View>
+    </View>
+  );
+}

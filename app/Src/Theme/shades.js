@@ -1,0 +1,54 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+import { INK, PAPER } from './colours';
+
+extend([a11yPlugin]);
+
+const TEXT_CONTRAST = 4.5;
+const SHAPE_CONTRAST = 3;
+const FAINTEST_FILL = 1.3;
+
+const contrast = (one, other) => colord(one).contrast(other);
+
+/** The nearest shade of `colour`, lighter or darker, that stands out on every ground. */
+function shadeAgainst(colour, grounds, { lighter, ratio = TEXT_CONTRAST }) {
+  for (let step = 0; step < 100; step += 1) {
+    const shade = colord(colour)
+      .lighten((lighter ? step : -step) / 100)
+      .toHex();
+    if (grounds.every((ground) => contrast(shade, ground) >= ratio)) return shade;
+  }
+  return lighter ? PAPER : INK;
+}
+
+/** A mid-tone carries neither ink nor white, so there the fill itself gives way a little. */
+function filledWith(colour) {
+  const onFill = contrast(colour, PAPER) >= contrast(colour, INK) ? PAPER : INK;
+  return { fill: shadeAgainst(colour, [onFill], { lighter: onFill === INK }), onFill };
+}
+
+export function tintOf(colour, dark) {
+  const { h, s } = colord(colour).toHsl();
+  return colord({ h, s: Math.min(s, dark ? 34 : 62), l: dark ? 17 : 94 }).toHex();
+}
+
+/** What buttons, pills and banners need of one colour. `grounds` are all that text may lie on. */
+export function toneOf(colour, { dark, card, grounds }) {
+  const text = shadeAgainst(colour, grounds, { lighter: dark, ratio: dark ? 5.5 : TEXT_CONTRAST });
+  const dayFill = contrast(colour, card) < FAINTEST_FILL ? text : colour;
+  const fill = dark
+    ? shadeAgainst(colour, [card], { lighter: true, ratio: SHAPE_CONTRAST })
+    : dayFill;
+  return { ...filledWith(fill), tint: tintOf(colour, dark), text };
+}
+
+/** A large block keeps the lodge's true colour, even white, and fades to a deeper one. */
+export function blockOf(colour) {
+  const { fill, onFill } = filledWith(colour);
+  const deeper = colord(fill).darken(0.08).toHex();
+  return {
+    primary: fill,
+    primaryDeep: shadeAgainst(deeper, [onFill], { lighter: onFill === INK }),
+    onPrimary: onFill,
+  };
+}

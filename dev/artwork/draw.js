@@ -1,0 +1,42 @@
+// Draws the app's icons and splash into app/Src/Assets: node dev/artwork/draw.js
+import { writeFile } from 'node:fs/promises';
+import { Resvg } from '@resvg/resvg-js';
+import { drawKnot } from './knot.js';
+
+const PAINTS = `
+  <linearGradient id="gold" x2="0.6" y2="1">
+    <stop stop-color="#F3DC8A"/><stop offset="0.55" stop-color="#D4AF37"/><stop offset="1" stop-color="#B98F22"/>
+  </linearGradient>
+  <linearGradient id="navy" x2="0.6" y2="1">
+    <stop stop-color="#1C467C"/><stop offset="1" stop-color="#11264B"/>
+  </linearGradient>`;
+
+const gold = drawKnot('url(#gold)');
+
+// `reach` is half the picture's width in the knot's units. Android crops adaptive icons and splashes to a circle.
+const PICTURES = {
+  icon: { pixels: 1024, reach: 132, knot: gold, ground: 'url(#navy)', drop: 9 },
+  'adaptive-icon': { pixels: 432, reach: 185, knot: gold },
+  'monochrome-icon': { pixels: 432, reach: 185, knot: drawKnot('#fff') },
+  'notification-icon': {
+    pixels: 96,
+    reach: 106,
+    knot: drawKnot('#fff', { plain: true }),
+    drop: 11,
+  },
+  splash: { pixels: 600, reach: 110, knot: gold },
+};
+
+for (const [name, { pixels, reach, knot, ground = 'none', drop = 0 }] of Object.entries(PICTURES)) {
+  const svg = `
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${2 * reach} ${2 * reach}">
+      <defs>${PAINTS}</defs>
+      <rect width="100%" height="100%" fill="${ground}"/>
+      <g transform="translate(${reach} ${reach + drop})">${knot}</g>
+    </svg>`;
+  const picture = new Resvg(svg, {
+    fitTo: { mode: 'width', value: pixels },
+    font: { loadSystemFonts: false },
+  }).render();
+  await writeFile(new URL(`../../app/Src/Assets/${name}.png`, import.meta.url), picture.asPng());
+}
