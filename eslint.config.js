@@ -70,6 +70,10 @@ export default [
     languageOptions: { globals: globals.jest },
   },
   {
+    files: ['protocol/**/*.js'],
+    languageOptions: { globals: { TextDecoder: 'readonly', TextEncoder: 'readonly' } },
+  },
+  {
     files: REACT_CODE,
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
