@@ -15,9 +15,9 @@ const gold = drawKnot('url(#gold)');
 
 // `reach` is half the picture's width in the knot's units. Android crops adaptive icons and splashes to a circle.
 const PICTURES = {
-  icon: { pixels: 1024, reach: 132, knot: gold, ground: 'url(#navy)', drop: 9 },
-  'adaptive-icon': { pixels: 432, reach: 185, knot: gold },
-  'monochrome-icon': { pixels: 432, reach: 185, knot: drawKnot('#fff') },
+  icon: { pixels: 1024, reach: 128, knot: gold, ground: 'url(#navy)', drop: 9 },
+  'adaptive-icon': { pixels: 432, reach: 196, knot: gold },
+  'monochrome-icon': { pixels: 432, reach: 196, knot: drawKnot('#fff') },
   'notification-icon': {
     pixels: 96,
     reach: 106,

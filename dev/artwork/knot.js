@@ -1,64 +1,67 @@
-// The mark: one cord, tied in a threefold knot that has no end. Drawn around (0, 0), about 100 in radius.
+// The mark: one cord in a threefold knot that has no end. Drawn around (0, 0), 100 in radius.
 
-const SAMPLES = 3600;
-const CORD = 21;
-const GAP = 4.5;
-const STRANDS = 60;
+const SAMPLES = 7200;
+const CORD = 22;
+const GAP = 4;
+const GROOVES = 54;
+const GROOVE = 2.2;
+const TWIST = 13;
 
-function pointAt(turn) {
-  return {
-    x: 26 * Math.sin(turn) + 62 * Math.sin(2 * turn),
-    y: 26 * Math.cos(turn) - 62 * Math.cos(2 * turn),
-    height: Math.sin(3 * turn),
-  };
-}
+const range = (length, make) => Array.from({ length }, (_, index) => make(index));
+
+const pointAt = (turn) => ({
+  x: 28 * Math.sin(turn) + 61 * Math.sin(2 * turn),
+  y: 28 * Math.cos(turn) - 61 * Math.cos(2 * turn),
+  height: Math.sin(3 * turn),
+});
 
 /** Points along the cord, each with its heading and its distance from the start. */
 function traceCord() {
   let along = 0;
-  return Array.from({ length: SAMPLES }, (_, index) => {
+  return range(SAMPLES + 1, (index) => {
     const [here, next] = [index, index + 1].map((step) => pointAt((2 * Math.PI * step) / SAMPLES));
     const [dx, dy] = [next.x - here.x, next.y - here.y];
-    const point = { ...here, along, heading: (Math.atan2(dy, dx) * 180) / Math.PI };
+    const point = { ...here, along, heading: Math.atan2(dy, dx) };
     along += Math.hypot(dx, dy);
     return point;
   });
 }
 
 const cord = traceCord();
-const strands = Array.from({ length: STRANDS }, (_, index) =>
-  cord.find(({ along }) => along >= (cord.at(-1).along * index) / STRANDS),
-);
+const cordLength = cord.at(-1).along;
+const pointAlong = (distance) =>
+  cord.find(({ along }) => along >= (distance + cordLength) % cordLength);
 
-function lineWhere(holds, width, colour) {
-  const steps = cord.map((point, index) => {
-    const joined = index > 0 && holds(cord[index - 1]);
-    return holds(point) ? `${joined ? 'L' : 'M'}${point.x} ${point.y}` : '';
+/** The near half of one turn of a helix around the cord: the line between two strands. */
+const grooveAt = (distance) =>
+  range(25, (index) => {
+    const reach = index / 12 - 1;
+    const { x, y, heading, height } = pointAlong(distance + TWIST * reach);
+    const across = ((CORD + GROOVE) / 2) * Math.sin((reach * Math.PI) / 2);
+    return { x: x - across * Math.sin(heading), y: y + across * Math.cos(heading), height };
   });
-  return `<path d="${steps.join('')}" fill="none" stroke="${colour}" stroke-width="${width}" stroke-linecap="round"/>`;
+
+const grooves = range(GROOVES, (index) => grooveAt((cordLength * index) / GROOVES));
+
+function strokeAbove(lowest, points, width, colour) {
+  const steps = points.map(({ x, y, height }, index) =>
+    height > lowest ? `${points[index - 1]?.height > lowest ? 'L' : 'M'}${x} ${y}` : '',
+  );
+  return `<path d="${steps.join('')}" fill="none" stroke="${colour}" stroke-width="${width}"/>`;
 }
-
-const STRAND =
-  'M-15.5 -8.6C-8 -12.5 -1.5 -10.5 3.6 -4.4S11 6 15.5 8.6C8 12.5 1.5 10.5 -3.6 4.4S-11 -6 -15.5 -8.6Z';
-
-const strandsWhere = (holds, colour) =>
-  strands
-    .filter(holds)
-    .map(
-      ({ x, y, heading }) =>
-        `<path d="${STRAND}" fill="${colour}" transform="translate(${x} ${y}) rotate(${heading})"/>`,
-    )
-    .join('');
 
 /** The knot in one paint. `plain` leaves out the twist, which is lost at a status bar's size. */
 export function drawKnot(paint, { plain } = {}) {
-  const draw = (holds) => (plain ? lineWhere(holds, CORD, '#fff') : strandsWhere(holds, '#fff'));
-  const gap = plain ? 2 * GAP : GAP;
+  const cordAbove = (lowest) =>
+    strokeAbove(lowest, cord, CORD, '#fff') +
+    (plain ? [] : grooves)
+      .map((groove) => strokeAbove(lowest - 0.1, groove, GROOVE, '#000'))
+      .join('');
   return `
     <mask id="knot">
-      ${draw(({ height }) => height <= 0)}
-      ${lineWhere(({ height }) => height > 0.5, CORD + 2 * gap, '#000')}
-      ${draw(({ height }) => height > -0.35)}
+      ${cordAbove(-2)}
+      ${strokeAbove(0.2, cord, CORD + GAP * (plain ? 4 : 2), '#000')}
+      ${cordAbove(0.1)}
     </mask>
     <rect x="-105" y="-105" width="210" height="210" fill="${paint}" mask="url(#knot)"/>`;
 }

@@ -4,7 +4,7 @@ import Row from '../Row/Row';
 import useStyles from './SwitchRowStyles';
 
 /** The words toggle it too, since the phone's own switch is small for a thumb. */
-export default function SwitchRow({ value, onChange, disabled, ...row }) {
+export default function SwitchRow({ label, value, onChange, disabled, ...row }) {
   const { colors, tones } = useLook();
   const styles = useStyles();
   const stacked = useLargeText();
@@ -20,7 +20,7 @@ export default function SwitchRow({ value, onChange, disabled, ...row }) {
       </Pressable>
       <View style={stacked ? styles.under : styles.beside}>
         <Switch
-          aria-label={row.title}
+          aria-label={label ?? row.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

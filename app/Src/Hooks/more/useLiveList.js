@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import useAction from '../useAction';
+import { useCurrentLodge } from '../useCurrentLodge';
+
+/** A list that is fetched afresh on each visit: an old one could hide an intruder. */
+export default function useLiveList(name, fetchList, options) {
+  const { lodgeId } = useCurrentLodge();
+  const { data, error, isPending, refetch } = useQuery({
+    queryKey: ['lodge', lodgeId, 'live', name],
+    queryFn: () => fetchList(lodgeId),
+    staleTime: 0,
+    gcTime: 0,
+    retry: false,
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    ...options,
+  });
+  const pull = useAction(() => refetch());
+  return {
+    rows: data ?? [],
+    loading: isPending,
+    failure: error,
+    reload: refetch,
+    refresh: pull.run,
+    refreshing: pull.busy,
+  };
+}

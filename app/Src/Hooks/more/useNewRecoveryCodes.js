@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { renewRecoveryCodes } from '../../Services/session/security';
+import { syncLodge } from '../../Services/sync';
+import { useCurrentLodge } from '../useCurrentLodge';
+
+export default function useNewRecoveryCodes() {
+  const { lodgeId } = useCurrentLodge();
+  const [codes, setCodes] = useState(null);
+
+  async function renew(password) {
+    const { recoveryCodes } = await renewRecoveryCodes(lodgeId, password);
+    setCodes(recoveryCodes);
+    syncLodge(lodgeId);
+  }
+
+  return { codes, renew };
+}

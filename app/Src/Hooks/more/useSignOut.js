@@ -1,0 +1,6 @@
+import { signOut } from '../../Services/session/signOut';
+import useAction from '../useAction';
+
+export default function useSignOut(lodgeId) {
+  return useAction(() => signOut(lodgeId));
+}

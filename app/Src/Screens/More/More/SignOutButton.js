@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { Banner, Button, ConfirmDialog } from '../../../Components';
+import { counted } from '../../../Helpers/counted';
+import useSignOut from '../../../Hooks/more/useSignOut';
+import Setback from '../../Entry/Parts/Setback/Setback';
+
+export default function SignOutButton({ lodge }) {
+  const [asking, setAsking] = useState(false);
+  const { run, busy, failure } = useSignOut(lodge.lodgeId);
+  return (
+    <>
+      <Button
+        kind="dangerSoft"
+        icon="log-out-outline"
+        title="Sign out of this lodge"
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        destructive
+        visible={asking}
+        title={`Sign out of ${lodge.name}?`}
+        message="You will need your password, a code and a connection to get back in. Your downloads are kept."
+        confirmTitle="Sign out"
+        busy={busy}
+        onConfirm={run}
+        onCancel={() => setAsking(false)}
+      >
+        {lodge.unsentCount > 0 && (
+          <Banner
+            tone="warning"
+            message={`${counted(lodge.unsentCount, 'unsent change')} will wait until you sign in again.`}
+          />
+        )}
+        <Setback failure={failure} />
+      </ConfirmDialog>
+    </>
+  );
+}

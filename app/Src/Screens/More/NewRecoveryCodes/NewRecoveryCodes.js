@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Message, Page } from '../../../Components';
+import { counted } from '../../../Helpers/counted';
+import useMember from '../../../Hooks/more/useMember';
+import useNewRecoveryCodes from '../../../Hooks/more/useNewRecoveryCodes';
+import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
+import RecoveryCodes from '../../Entry/Parts/RecoveryCodes/RecoveryCodes';
+import PasswordDialog from '../Parts/PasswordDialog/PasswordDialog';
+
+export default function NewRecoveryCodes({ navigation }) {
+  const lodge = useCurrentLodge();
+  const member = useMember();
+  const { codes, renew } = useNewRecoveryCodes();
+  const [asking, setAsking] = useState(false);
+  return (
+    <Page title="Recovery codes" onBack={navigation.goBack}>
+      {codes ? (
+        <RecoveryCodes codes={codes} lodgeName={lodge.name} onDone={navigation.goBack} />
+      ) : (
+        <Message
+          icon="help-buoy-outline"
+          title={
+            member
+              ? `You have ${counted(member.recoveryCodesLeft, 'code')} left`
+              : 'Your way back in'
+          }
+          message="Each one signs you in once when you cannot get your usual code. Make new ones if yours are lost, running out, or someone has seen them."
+          action={{ title: 'Make new codes', onPress: () => setAsking(true) }}
+        />
+      )}
+      {asking && (
+        <PasswordDialog
+          title="Replace your recovery codes?"
+          message="The old ones stop working at once."
+          confirmTitle="Replace them"
+          onPassword={renew}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Page>
+  );
+}
