@@ -1,0 +1,1 @@
+export { default as plainStorage } from '@react-native-async-storage/async-storage';

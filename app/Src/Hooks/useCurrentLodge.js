@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectCurrentLodge } from '../Store/selectors';
+
+export const useCurrentLodge = () => useSelector(selectCurrentLodge);

@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectOnline } from '../Store/selectors';
+
+export const useOnline = () => useSelector(selectOnline);

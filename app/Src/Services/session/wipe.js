@@ -1,0 +1,77 @@
+import { deleteLodgeFolder } from '../../Device/files';
+import { LODGE_FIELDS, pick } from '../../Helpers/lodgeFields';
+import { lockoutEnded } from '../../Store/install';
+import { membershipRemoved, membershipStored } from '../../Store/lodges';
+import { saveState, store } from '../../Store/store';
+import { farewells, signingKeys, storedSessions, unwrapKeys } from '../keychain';
+import { announce } from '../lifecycle';
+import { newLodgeMutex } from '../lodgeMutex';
+import { membershipOf, updateMembership } from '../memberships';
+import { betweenRecordWrites } from '../records';
+import { dropUnusedBiometricKey } from './endSession';
+import { sendFarewells } from './farewells';
+import { lockLodge } from './lock';
+import { switchLodge } from './switchLodge';
+
+const inTurn = newLodgeMutex();
+
+/** A lodge as it stands on the phone with no member's data in it. */
+export const emptyMembership = (lodge, status) => ({
+  ...pick(lodge, LODGE_FIELDS),
+  status,
+  username: '',
+  signedOutReason: null,
+  biometrics: false,
+  lastSyncAt: null,
+  unsentCount: 0,
+  unreadCount: 0,
+  newRoutes: [],
+});
+
+async function retireSigningKeys({ lodgeId, apiBase }, revoked) {
+  const keys = await signingKeys.read(lodgeId);
+  if (keys?.licenceId) {
+    await farewells.write(keys.licenceId, { lodge: { lodgeId, apiBase }, keys, revoked });
+  }
+  await signingKeys.delete(lodgeId);
+}
+
+/** Every step can be done twice, so a wipe that a kill cut short is simply run again. */
+export const finishWipe = (lodgeId) =>
+  inTurn(lodgeId, async () => {
+    const membership = membershipOf(lodgeId);
+    if (!membership?.wiping) return;
+
+    await storedSessions.delete(lodgeId);
+    await unwrapKeys.delete(lodgeId);
+    await dropUnusedBiometricKey();
+    await announce('wiping', lodgeId);
+    await betweenRecordWrites(lodgeId, () => deleteLodgeFolder(lodgeId));
+    await retireSigningKeys(membership, membership.status === 'revoked');
+
+    const { wiping, status } = membershipOf(lodgeId);
+    store.dispatch(lockoutEnded(lodgeId));
+    if (wiping === 'removed') store.dispatch(membershipRemoved(lodgeId));
+    else store.dispatch(membershipStored(emptyMembership(membership, status)));
+    await saveState();
+    sendFarewells();
+  });
+
+async function wipe(lodgeId, cause) {
+  const isRevoked = cause === 'revoked' || membershipOf(lodgeId)?.status === 'revoked';
+  const status = isRevoked ? 'revoked' : 'signedOut';
+  updateMembership(lodgeId, { wiping: cause, status, biometrics: false });
+  lockLodge(lodgeId);
+  await saveState();
+  await finishWipe(lodgeId);
+}
+
+export const removeLodge = (lodgeId) => wipe(lodgeId, 'removed');
+
+export const wipeForAnotherMember = (lodgeId) => wipe(lodgeId, 'replaced');
+
+/** The lodge stays listed, empty, until the member has seen why. */
+export function wipeRevokedLodge(lodgeId) {
+  switchLodge(lodgeId);
+  return wipe(lodgeId, 'revoked');
+}

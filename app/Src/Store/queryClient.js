@@ -1,0 +1,14 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** Holds what is unsealed, in memory only, from a lodge's unlock until it is locked. */
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { gcTime: Infinity, networkMode: 'always', retry: false } },
+});
+
+export const recordKey = (lodgeId, name) => ['record', lodgeId, name];
+
+export function forgetQueries(lodgeId) {
+  // Records are emptied in place, so that screens which watch several lodges hear of it.
+  queryClient.resetQueries({ queryKey: ['record', lodgeId] });
+  queryClient.removeQueries({ queryKey: ['lodge', lodgeId] });
+}

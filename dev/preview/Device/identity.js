@@ -1,0 +1,1 @@
+export const phoneIdentity = { platform: 'ios', deviceName: 'Preview phone' };
