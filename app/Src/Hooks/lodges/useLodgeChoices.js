@@ -1,0 +1,20 @@
+import { endSignIn } from '../../Services/session/signIn';
+import { switchLodge } from '../../Services/session/switchLodge';
+import { removeLodge } from '../../Services/session/wipe';
+import { useSignInFlow } from '../useSignInFlow';
+
+/** Choosing or removing a lodge also drops a half-done sign-in that would stand in its way. */
+export default function useLodgeChoices() {
+  const signingInTo = useSignInFlow()?.lodge.lodgeId;
+
+  return {
+    choose(lodgeId) {
+      switchLodge(lodgeId);
+      if (signingInTo !== lodgeId) endSignIn();
+    },
+    remove(lodgeId) {
+      if (signingInTo === lodgeId) endSignIn();
+      return removeLodge(lodgeId);
+    },
+  };
+}

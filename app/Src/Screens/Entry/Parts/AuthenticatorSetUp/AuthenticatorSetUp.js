@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Banner, Button, Card, Text } from '../../../../Components';
+import useOtherApps from '../../../../Hooks/entry/useOtherApps';
+import useStyles from './AuthenticatorSetUpStyles';
+
+const inFours = (key) => key.match(/.{1,4}/g).join(' ');
+
+export default function AuthenticatorSetUp({ authenticator: { uri, key } }) {
+  const styles = useStyles();
+  const { open, copy } = useOtherApps();
+  const [noApp, setNoApp] = useState(false);
+  const [byHand, setByHand] = useState(false);
+
+  return (
+    <Card>
+      <Text variant="lead" heading>
+        1. Add your lodge to the app
+      </Text>
+      <Button
+        icon="open-outline"
+        title="Open authenticator"
+        onPress={async () => setNoApp(!(await open(uri)))}
+      />
+      {noApp && (
+        <Banner
+          tone="warning"
+          title="No authenticator app found"
+          message="Install a free one, such as Google Authenticator or Microsoft Authenticator, then come back. This page will wait for you."
+        />
+      )}
+      {byHand ? (
+        <>
+          <Text>Scan this from another device, or give the app the key below.</Text>
+          <View
+            accessible
+            role="img"
+            aria-label="QR code for your authenticator"
+            style={styles.code}
+          >
+            <QRCode value={uri} size={208} quietZone={16} />
+          </View>
+          <Text bold selectable align="center" style={styles.key}>
+            {inFours(key)}
+          </Text>
+          <Button
+            compact
+            kind="outline"
+            icon="copy-outline"
+            title="Copy key"
+            onPress={() => copy(key, 'Key copied')}
+          />
+        </>
+      ) : (
+        <Button compact kind="plain" title="Show QR code and key" onPress={() => setByHand(true)} />
+      )}
+    </Card>
+  );
+}

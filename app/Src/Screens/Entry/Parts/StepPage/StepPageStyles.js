@@ -1,0 +1,6 @@
+import { makeStyles } from '../../../../Theme';
+
+export default makeStyles(({ space }) => ({
+  head: { alignItems: 'center', gap: space.md },
+  headAtTop: { paddingTop: space.lg },
+}));

@@ -1,0 +1,87 @@
+import { FormikProvider, useFormik } from 'formik';
+import { useRef, useState } from 'react';
+import { Banner, Button, Card, PasswordField } from '../../../Components';
+import { credentialsSchema } from '../../../Helpers/credentials';
+import useAction from '../../../Hooks/useAction';
+import useCountdown from '../../../Hooks/useCountdown';
+import { useLodge } from '../../../Hooks/useLodges';
+import Lockout from '../Parts/Lockout/Lockout';
+import OtherLodges from '../Parts/OtherLodges/OtherLodges';
+import Setback from '../Parts/Setback/Setback';
+import StepPage from '../Parts/StepPage/StepPage';
+import ForgottenPassword from './ForgottenPassword';
+import UsernameField from './UsernameField';
+
+function CredentialsForm({ form, attempt, secretary, firstTime }) {
+  const password = useRef(null);
+  const failure = attempt.failure?.kind === 'locked-out' ? null : attempt.failure;
+
+  return (
+    <FormikProvider value={form}>
+      <Card>
+        <UsernameField
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => password.current.focus()}
+        />
+        <PasswordField
+          ref={password}
+          name="password"
+          label="Password"
+          hint={firstTime ? 'First time? Use the one from your Secretary.' : undefined}
+          autofill="current"
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+        />
+        <Setback failure={failure} secretary={secretary} onRetry={form.submitForm} />
+        <Button kind="accent" title="Sign in" busy={attempt.busy} onPress={form.submitForm} />
+      </Card>
+    </FormikProvider>
+  );
+}
+
+export default function Credentials({ flow, setback, submitCredentials, forgotPassword, end }) {
+  const added = useLodge(flow.lodge.lodgeId);
+  const signedOut = added?.access === 'signedOut';
+  // Unlock sends him here only when he has forgotten his password.
+  const fromUnlock = added?.access === 'locked';
+  const [forgotten, setForgotten] = useState(fromUnlock);
+  const lockedFor = useCountdown(flow.lockedUntil);
+  const attempt = useAction(submitCredentials);
+  const form = useFormik({
+    initialValues: { username: flow.username ?? '', password: '' },
+    validationSchema: credentialsSchema,
+    onSubmit: (credentials) => attempt.run(credentials),
+  });
+  const reason = setback?.kind === 'challenge-over' ? setback : added?.signedOutReason;
+
+  if (forgotten) {
+    return (
+      <ForgottenPassword
+        secretary={flow.lodge.secretary}
+        username={form.values.username}
+        onSubmit={forgotPassword}
+        onSignIn={() => setForgotten(false)}
+        onBack={fromUnlock ? end : () => setForgotten(false)}
+      />
+    );
+  }
+
+  return (
+    <StepPage lodge={flow.lodge} title="Sign in" onBack={signedOut ? undefined : end}>
+      {reason && <Banner message={reason.message} />}
+      {lockedFor > 0 ? (
+        <Lockout secondsLeft={lockedFor} />
+      ) : (
+        <CredentialsForm
+          form={form}
+          attempt={attempt}
+          secretary={flow.lodge.secretary}
+          firstTime={!added}
+        />
+      )}
+      <Button kind="plain" title="Forgotten your password?" onPress={() => setForgotten(true)} />
+      {signedOut && <OtherLodges />}
+    </StepPage>
+  );
+}

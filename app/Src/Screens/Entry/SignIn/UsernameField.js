@@ -1,0 +1,15 @@
+import { TextField } from '../../../Components';
+
+export default function UsernameField(props) {
+  return (
+    <TextField
+      name="username"
+      label="Username or e-mail"
+      autofill="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      inputMode="email"
+      {...props}
+    />
+  );
+}

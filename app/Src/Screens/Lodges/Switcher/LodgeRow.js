@@ -1,0 +1,77 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Badge, Crest, Icon, Text, Touchable } from '../../../Components';
+import { counted } from '../../../Helpers/counted';
+import useUnreadCount from '../../../Hooks/useUnreadCount';
+import { useLargeText } from '../../../Theme';
+import useStyles from './LodgeRowStyles';
+
+const ACCESS_WORDS = { locked: 'Locked', signedOut: 'Signed out', revoked: 'Removed by the lodge' };
+
+const standingOf = (lodge, current) =>
+  [
+    current && 'Current lodge',
+    ACCESS_WORDS[lodge.access],
+    lodge.suspended && 'Suspended',
+    lodge.unsentCount > 0 && counted(lodge.unsentCount, 'unsent change'),
+  ].filter(Boolean);
+
+function RemoveAction() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.action}>
+      <Icon name="trash-outline" color={styles.onAction.color} />
+      <Text variant="caption" bold maxFontSizeMultiplier={1.3} style={styles.onAction}>
+        Remove
+      </Text>
+    </View>
+  );
+}
+
+export default function LodgeRow({ lodge, current, removing, onChoose, onRemove }) {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  const swipe = useRef(null);
+  const unread = useUnreadCount(lodge.lodgeId);
+  const standing = standingOf(lodge, current);
+  const label = [lodge.name, ...standing, unread > 0 && `${unread} unread`]
+    .filter(Boolean)
+    .join(', ');
+
+  function askAfterSwipe() {
+    swipe.current.close();
+    onRemove();
+  }
+
+  return (
+    <Swipeable
+      ref={swipe}
+      overshootRight={false}
+      containerStyle={styles.track}
+      renderRightActions={() => <RemoveAction />}
+      onSwipeableOpen={askAfterSwipe}
+    >
+      <View style={styles.backing}>
+        <Touchable
+          label={removing ? `Remove ${lodge.name}` : label}
+          onPress={removing ? onRemove : onChoose}
+          style={[styles.row, current && styles.currentRow]}
+        >
+          {!largeText && <Crest name={lodge.name} uri={lodge.crestUrl} />}
+          <View style={styles.words}>
+            <Text bold tone={current ? 'primary' : 'default'}>
+              {lodge.name}
+            </Text>
+            {standing.length > 0 && (
+              <Text variant="caption" tone="secondary">
+                {standing.join(' · ')}
+              </Text>
+            )}
+          </View>
+          {removing ? <Icon name="trash-outline" tone="error" /> : <Badge count={unread} />}
+        </Touchable>
+      </View>
+    </Swipeable>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { Button, Sheet, Text } from '../../../Components';
+import useLodgeChoices from '../../../Hooks/lodges/useLodgeChoices';
+import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
+import { useLodges } from '../../../Hooks/useLodges';
+import LodgeRow from './LodgeRow';
+import RemoveLodge from './RemoveLodge';
+
+function LodgeList({ onClose, onAddLodge }) {
+  const lodges = useLodges();
+  const current = useCurrentLodge();
+  const { choose } = useLodgeChoices();
+  const [removing, setRemoving] = useState(false);
+  const [unwanted, setUnwanted] = useState(null);
+
+  function closeAnd(next) {
+    onClose();
+    next();
+  }
+
+  function endRemoval() {
+    setUnwanted(null);
+    setRemoving(false);
+  }
+
+  return (
+    <>
+      {lodges.length === 0 && <Text tone="secondary">There are no lodges on this phone.</Text>}
+      {removing && <Text role="alert">Which lodge do you want to remove?</Text>}
+      {lodges.map((lodge) => (
+        <LodgeRow
+          key={lodge.lodgeId}
+          lodge={lodge}
+          current={lodge.lodgeId === current?.lodgeId}
+          removing={removing}
+          onChoose={() => closeAnd(() => choose(lodge.lodgeId))}
+          onRemove={() => setUnwanted(lodge)}
+        />
+      ))}
+      {!removing && (
+        <Button kind="outline" icon="add" title="Add lodge" onPress={() => closeAnd(onAddLodge)} />
+      )}
+      {lodges.length > 0 && (
+        <Button
+          compact
+          kind="plain"
+          title={removing ? 'Cancel' : 'Remove a lodge'}
+          onPress={() => setRemoving(!removing)}
+        />
+      )}
+      {unwanted && <RemoveLodge lodge={unwanted} onEnd={endRemoval} />}
+    </>
+  );
+}
+
+export default function Switcher({ visible, onClose, onAddLodge }) {
+  return (
+    <Sheet visible={visible} title="My lodges" onClose={onClose}>
+      <LodgeList onClose={onClose} onAddLodge={onAddLodge} />
+    </Sheet>
+  );
+}
