@@ -1,6 +1,7 @@
-// Draws the app's icons and splash into app/Src/Assets: node dev/artwork/draw.js
+// Draws the app's icons and splash, and the Secretary's pages' mark: node dev/artwork/draw.js
 import { writeFile } from 'node:fs/promises';
 import { Resvg } from '@resvg/resvg-js';
+import { inRepository } from '#dev/paths';
 import { drawKnot } from './knot.js';
 
 const PAINTS = `
@@ -12,10 +13,11 @@ const PAINTS = `
   </linearGradient>`;
 
 const gold = drawKnot('url(#gold)');
+const ICON = { reach: 128, knot: gold, ground: 'url(#navy)', drop: 9 };
 
 // `reach` is half the picture's width in the knot's units. Android crops adaptive icons and splashes to a circle.
 const PICTURES = {
-  icon: { pixels: 1024, reach: 128, knot: gold, ground: 'url(#navy)', drop: 9 },
+  icon: { ...ICON, pixels: 1024 },
   'adaptive-icon': { pixels: 432, reach: 196, knot: gold },
   'monochrome-icon': { pixels: 432, reach: 196, knot: drawKnot('#fff') },
   'notification-icon': {
@@ -25,18 +27,20 @@ const PICTURES = {
     drop: 11,
   },
   splash: { pixels: 600, reach: 110, knot: gold },
+  mark: { ...ICON, pixels: 128, folder: 'server/src/pages/assets' },
 };
 
-for (const [name, { pixels, reach, knot, ground = 'none', drop = 0 }] of Object.entries(PICTURES)) {
+function render({ pixels, reach, knot, ground = 'none', drop = 0 }) {
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${2 * reach} ${2 * reach}">
       <defs>${PAINTS}</defs>
       <rect width="100%" height="100%" fill="${ground}"/>
       <g transform="translate(${reach} ${reach + drop})">${knot}</g>
     </svg>`;
-  const picture = new Resvg(svg, {
-    fitTo: { mode: 'width', value: pixels },
-    font: { loadSystemFonts: false },
-  }).render();
-  await writeFile(new URL(`../../app/Src/Assets/${name}.png`, import.meta.url), picture.asPng());
+  const options = { fitTo: { mode: 'width', value: pixels }, font: { loadSystemFonts: false } };
+  return new Resvg(svg, options).render().asPng();
+}
+
+for (const [name, { folder = 'app/Src/Assets', ...picture }] of Object.entries(PICTURES)) {
+  await writeFile(inRepository(`${folder}/${name}.png`), render(picture));
 }

@@ -5,7 +5,6 @@ import {
   confirmNewFactor,
   resendNewFactorCode,
 } from '../../Services/session/security';
-import { syncLodge } from '../../Services/sync';
 import { useCurrentLodge } from '../useCurrentLodge';
 
 /** The steps from his password to a proven new factor. The old one holds until the last. */
@@ -17,7 +16,6 @@ export default function useFactorChange() {
     try {
       const next = await call;
       setStep(({ methods }) => ({ methods, ...next }));
-      if (next.step === 'done') syncLodge(lodgeId);
     } catch (refusal) {
       if (refusal.kind === 'challenge-over') setStep({ step: 'timed-out' });
       throw refusal;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { renewRecoveryCodes } from '../../Services/session/security';
-import { syncLodge } from '../../Services/sync';
 import { useCurrentLodge } from '../useCurrentLodge';
 
 export default function useNewRecoveryCodes() {
@@ -10,7 +9,6 @@ export default function useNewRecoveryCodes() {
   async function renew(password) {
     const { recoveryCodes } = await renewRecoveryCodes(lodgeId, password);
     setCodes(recoveryCodes);
-    syncLodge(lodgeId);
   }
 
   return { codes, renew };

@@ -1,12 +1,10 @@
 import { View } from 'react-native';
+import { degreeName } from '#protocol/degrees';
 import { BrandBlock, IconDisc, Text } from '../../../Components';
 import { initialsOf } from '../../../Helpers/initials';
 import useMember from '../../../Hooks/more/useMember';
 import { useLargeText } from '../../../Theme';
 import useStyles from './MoreStyles';
-
-const CRAFT_DEGREES = { 1: 'Entered Apprentice', 2: 'Fellow Craft', 3: 'Master Mason' };
-const degreeName = (degree) => CRAFT_DEGREES[degree] ?? `Degree ${degree}`;
 
 export default function ProfileCard() {
   const styles = useStyles();
