@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { Argument, Command, Option } from 'commander';
 import { inRepository } from '#dev/paths';
+import { requireChromium } from '#test/browser/support/chromium';
 import { LOOKS, unroll } from '#test/browser/support/display';
 import { openStage } from '#test/browser/support/stage';
 import { saveContactSheets } from './contact-sheets.js';
@@ -56,6 +57,7 @@ await new Command('npm run screens --')
   .option('--pixel-ratio <ratio>', 'pixels to a point', Number, 1)
   .option('--check', 'also report what the browser test would fail on')
   .action(async (only, words, options) => {
+    requireChromium();
     const stage = await openStage();
     try {
       for (const area of only ? [only] : sceneAreas())

@@ -25,6 +25,7 @@ const phonePart = (file) => PHONE_PARTS.find(({ ending }) => file?.endsWith(endi
 module.exports = function withPreviewAliases(config) {
   const resolveForApp = config.resolver.resolveRequest;
 
+  config.watchFolders.push(PREVIEW);
   config.resolver.resolveRequest = (context, name, platform) => {
     const unlessItself = (filePath) =>
       filePath && filePath !== context.originModulePath && { type: 'sourceFile', filePath };

@@ -6,6 +6,9 @@ import { streamPushes } from '#dev/senders/push';
 import { loadBundle } from './bundle.js';
 import { relay } from './relay.js';
 
+// Fixed, because the browser keeps the phone's storage by address.
+export const PREVIEW_PORT = 8358;
+
 const serve = (type, body) => (_request, response) =>
   response.writeHead(200, { 'content-type': type }).end(body);
 const serveFile = (type, file) => serve(type, fs.readFileSync(inRepository(file)));

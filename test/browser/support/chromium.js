@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
+import { requireProgram } from '#dev/setup/programs';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const QUIET_FLAGS = [
@@ -13,13 +14,21 @@ const QUIET_FLAGS = [
 ];
 
 /** The one that CABLETOW_CHROMIUM names, else the first on PATH, else Playwright's own. */
-export function findChromium() {
+function findChromium() {
   const folders = process.env.PATH.split(path.delimiter);
   const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   return (
     process.env.CABLETOW_CHROMIUM || [...onPath, chromium.executablePath()].find(fs.existsSync)
   );
 }
+
+export const requireChromium = () =>
+  requireProgram({
+    name: 'Chromium',
+    isPresent: findChromium,
+    debianPackage: 'chromium',
+    unprivilegedInstall: 'npx playwright-core install chromium',
+  });
 
 export function launchChromium() {
   const executablePath = findChromium();

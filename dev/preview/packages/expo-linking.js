@@ -1,0 +1,31 @@
+import { addControls } from '../Phone/controls';
+
+const listeners = new Set();
+const handedOn = [];
+
+addControls({
+  followLink: (url) => listeners.forEach((listener) => listener({ url })),
+  openedLinks: () => handedOn,
+});
+
+// The preview's /activate/NUMBER stands for cabletow://activate/NUMBER, for this launch only.
+const launchedWith = location.pathname === '/' ? null : `cabletow:/${location.pathname}`;
+history.replaceState(null, '', `/${location.search}`);
+
+export const getInitialURL = async () => launchedWith;
+
+export function addEventListener(_type, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+export async function openURL(url) {
+  handedOn.push(url);
+  // A browser that a test drives must stay on this machine.
+  if (!navigator.webdriver) open(url, '_blank', 'noopener');
+  return true;
+}
+
+export async function openSettings() {
+  handedOn.push('app-settings:');
+}

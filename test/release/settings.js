@@ -1,0 +1,1 @@
+export const RELEASE_SETTINGS = { CABLETOW_LOOKUP_URL: 'https://lodges.example.org' };
