@@ -1,0 +1,43 @@
+import { useFormik } from 'formik';
+import { object, string } from 'yup';
+import { feedbackChecks } from '#protocol/feedback';
+import { notify } from '../../Components';
+import { queueFeedback } from '../../Services/content/feedback';
+import useAction from '../useAction';
+import { useCurrentLodge } from '../useCurrentLodge';
+import { useOnline } from '../useOnline';
+
+const BLANK = { category: 'question', subject: '', body: '', refType: 'none', refId: null };
+
+const passing = (check) =>
+  string().test(
+    (text = '', { createError }) => !check(text) || createError({ message: check(text) }),
+  );
+
+const validationSchema = object({
+  subject: passing(feedbackChecks.subject),
+  body: passing(feedbackChecks.body),
+});
+
+export default function useFeedbackForm(filledIn) {
+  const { lodgeId } = useCurrentLodge();
+  const online = useOnline();
+
+  const { run, failure } = useAction(async (values, { resetForm }) => {
+    await queueFeedback(lodgeId, values);
+    resetForm({ values: BLANK });
+    notify({
+      title: 'Thank you',
+      message: online
+        ? 'Your message is on its way to the lodge.'
+        : 'Your message will go when you are back online.',
+    });
+  });
+
+  const form = useFormik({
+    initialValues: { ...BLANK, ...filledIn },
+    validationSchema,
+    onSubmit: run,
+  });
+  return { form, failure };
+}

@@ -1,0 +1,49 @@
+/** The keys are react-native-markdown-display's, which hands text styles down to the words. */
+export default function bookStyles({ colors, tones, fonts, space, radius }, fontSize, fontScale) {
+  const face = (fontFamily, size, leading) => ({
+    fontFamily,
+    fontSize: size,
+    lineHeight: Math.round(size * leading),
+  });
+  // The larger the phone's text, the less a heading adds, so that a long word still fits a line.
+  const heading = (extra) => ({
+    ...face(fonts.semibold, fontSize + extra / fontScale ** 3, 1.35),
+    color: tones.primary.text,
+  });
+  const body = { ...face(fonts.regular, fontSize, 1.65), color: colors.text };
+  const code = { backgroundColor: colors.tint, borderWidth: 0, borderRadius: radius.control };
+  const marker = { marginLeft: 0, marginRight: space.sm, minWidth: fontSize * fontScale };
+
+  return {
+    body: { ...body, gap: space.lg },
+    headingBlock: { marginTop: space.xs },
+    heading1: heading(10),
+    heading2: heading(6),
+    heading3: heading(2),
+    heading4: heading(0),
+    heading5: heading(0),
+    heading6: heading(0),
+    paragraph: { marginTop: 0, marginBottom: 0 },
+    strong: { fontFamily: fonts.semibold, fontWeight: undefined },
+    hr: { backgroundColor: colors.border },
+    blockquote: {
+      gap: space.md,
+      marginLeft: 0,
+      paddingHorizontal: space.lg,
+      paddingVertical: space.md,
+      backgroundColor: colors.tint,
+      borderColor: colors.accent,
+    },
+    bullet_list: { gap: space.sm },
+    ordered_list: { gap: space.sm },
+    bullet_list_icon: { ...marker, fontFamily: fonts.bold },
+    ordered_list_icon: marker,
+    code_inline: { ...code, padding: 0 },
+    code_block: code,
+    fence: code,
+    table: { borderWidth: 0 },
+    tr: { borderColor: colors.border },
+    th: { fontFamily: fonts.semibold },
+    pictureNote: { ...body, color: colors.textSecondary },
+  };
+}

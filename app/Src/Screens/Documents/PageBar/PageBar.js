@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Sheet, Text, Touchable, announce } from '../../../Components';
+import useStyles from './PageBarStyles';
+
+// The bar never scrolls away, so it leaves the room for large text to the page.
+const GROWTH = 1.3;
+
+function Contents({ contents, onChoose }) {
+  const styles = useStyles();
+  return (
+    <View>
+      {contents.map(({ title, level, page }, index) => (
+        <Touchable
+          key={index}
+          label={`${title}, page ${page}`}
+          onPress={() => onChoose(page)}
+          style={[styles.entry, level > 2 && styles.subEntry]}
+        >
+          <Text bold={level <= 2} style={styles.entryTitle}>
+            {title}
+          </Text>
+          <Text tone="secondary">{page}</Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export default function PageBar({ page, pageCount, contents, onTurn }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [listing, setListing] = useState(false);
+  const placeAt = (number) => `Page ${number} of ${pageCount}`;
+
+  function turnTo(number) {
+    setListing(false);
+    onTurn(number);
+    announce(placeAt(number));
+  }
+
+  const turner = (icon, label, number) => (
+    <IconButton
+      filled
+      icon={icon}
+      label={label}
+      disabled={number < 1 || number > pageCount}
+      onPress={() => turnTo(number)}
+    />
+  );
+  const place = (
+    <Text variant="caption" tone="secondary" maxFontSizeMultiplier={GROWTH}>
+      {placeAt(page)}
+    </Text>
+  );
+
+  return (
+    <View style={[styles.foot, { paddingBottom: bottom }]}>
+      <View style={styles.bar}>
+        {turner('chevron-back', 'Previous page', page - 1)}
+        {contents.length > 0 ? (
+          <Touchable
+            label={`Contents, ${placeAt(page)}`}
+            onPress={() => setListing(true)}
+            style={styles.middle}
+          >
+            <Text bold tone="primary" maxFontSizeMultiplier={GROWTH}>
+              Contents
+            </Text>
+            {place}
+          </Touchable>
+        ) : (
+          <View style={styles.middle}>{place}</View>
+        )}
+        {turner('chevron-forward', 'Next page', page + 1)}
+      </View>
+      <Sheet visible={listing} title="Contents" onClose={() => setListing(false)}>
+        <Contents contents={contents} onChoose={turnTo} />
+      </Sheet>
+    </View>
+  );
+}

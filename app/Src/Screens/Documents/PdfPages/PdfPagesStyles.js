@@ -1,0 +1,5 @@
+import { makeStyles } from '../../../Theme';
+
+export default makeStyles(({ colors }) => ({
+  view: { flex: 1, backgroundColor: colors.tint },
+}));

@@ -1,0 +1,36 @@
+import { raiseNotification } from '../../Device/notifications';
+import { allMemberships, membershipOf, updateMembership } from '../memberships';
+import { readRecord } from '../records';
+import { checkStatus } from '../status';
+
+const MOST_AT_ONCE = 5;
+
+export const wantsNews = (lodge) => lodge?.status === 'active' && !lodge.notificationsOff;
+
+// A lock screen is public, so this names neither the lodge nor the item.
+export const raiseNews = (route) =>
+  raiseNotification({
+    id: `news-${route.lodgeId}-${route.itemId}`,
+    title: `New ${route.itemType}`,
+    body: 'Tap to open it.',
+    route,
+  });
+
+/** Whatever a sync has brought is no longer news. */
+export function catchUp(lodgeId) {
+  const routeCursor = readRecord(lodgeId, 'routeCursor');
+  if (routeCursor === undefined || routeCursor === membershipOf(lodgeId).routeCursor) return;
+  updateMembership(lodgeId, { routeCursor, notifiedIds: [] });
+}
+
+async function raiseNewsOf({ lodgeId }) {
+  const status = await checkStatus(lodgeId);
+  const lodge = membershipOf(lodgeId);
+  if (!status || !wantsNews(lodge)) return;
+  const fresh = status.routes.filter(({ itemId }) => !lodge.notifiedIds?.includes(itemId));
+  for (const route of fresh.slice(-MOST_AT_ONCE)) await raiseNews({ ...route, lodgeId });
+  updateMembership(lodgeId, { notifiedIds: status.routes.map(({ itemId }) => itemId) });
+}
+
+/** Asks each lodge, locked or not, what is new, and raises a notification for it once. */
+export const lookForNews = () => Promise.all(allMemberships().filter(wantsNews).map(raiseNewsOf));

@@ -1,0 +1,4 @@
+// A browser runs nothing once its page has closed.
+export function defineBackgroundTask() {}
+
+export async function scheduleBackgroundTask() {}
