@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { notify } from '../../Components';
 import { noteNoticeRead } from '../../Services/content/notices';
+import { tellIfFails } from '../tellIfFails';
 import { useCurrentLodge } from '../useCurrentLodge';
 import useItem from './useItem';
 
@@ -9,9 +9,7 @@ export default function useOpenNotice(noticeId) {
   const { lodgeId } = useCurrentLodge();
 
   useEffect(() => {
-    noteNoticeRead(lodgeId, noticeId).catch(({ message }) =>
-      notify({ title: 'Not marked as read', message, tone: 'warning' }),
-    );
+    tellIfFails(noteNoticeRead(lodgeId, noticeId), 'Not marked as read');
   }, [lodgeId, noticeId]);
 
   return useItem('notice', noticeId);
