@@ -5,6 +5,7 @@ import { appStarted } from '../Store/sessions';
 import { loadState, saveState, store } from '../Store/store';
 import { checkConnection, watchConnection } from './connection';
 import { startContent } from './content/start';
+import { startEvents } from './events/start';
 import { onLodge } from './lifecycle';
 import { allMemberships, isOpen } from './memberships';
 import { settlePasswordChanges } from './session/changePassword';
@@ -29,6 +30,7 @@ async function start() {
   await loadState();
   store.dispatch(installNamed(newId()));
 
+  startEvents();
   onLodge('synced', settlePasswordChanges);
   startContent();
   await recoverStorage();

@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card, Crest, Icon, Pill, Text, Touchable } from '../../../../Components';
+import { takesReplies } from '../../../../Helpers/events/phases';
+import { standingOf, typeInWords } from '../../../../Helpers/events/wording';
+import { useReply } from '../../../../Hooks/events/useReply';
+import { useLargeText, useLook } from '../../../../Theme';
+import CardAnswers from './CardAnswers';
+import CardFacts from './CardFacts';
+import CardNotes from './CardNotes';
+import useStyles from './EventCardStyles';
+
+function EventCard({ event, now, times, lodgeName, crestUrl, clash, onOpen }) {
+  const { tones } = useLook();
+  const styles = useStyles();
+  const largeText = useLargeText();
+  const mine = useReply(event);
+  const standing = standingOf(event, mine.reply, now);
+  const open = () => onOpen(event);
+
+  return (
+    <Card padded={false}>
+      <Touchable onPress={open}>
+        <View style={styles.strip}>
+          <Text bold variant="caption" tone="primary">
+            {typeInWords(event)}
+          </Text>
+          <Pill {...standing} />
+        </View>
+        <View style={styles.body}>
+          {lodgeName && (
+            <View style={styles.line}>
+              <Crest name={lodgeName} uri={crestUrl} size={32} />
+              <Text variant="caption" tone="primary" style={styles.words}>
+                {lodgeName}
+              </Text>
+            </View>
+          )}
+          <View style={styles.line}>
+            <Text
+              variant="lead"
+              tone={event.cancelled ? 'secondary' : 'default'}
+              style={styles.words}
+            >
+              {event.title}
+            </Text>
+            {!largeText && <Icon name="chevron-forward" size={18} tone="secondary" />}
+          </View>
+          <CardFacts event={event} mine={mine} now={now} times={times} />
+          <CardNotes event={event} mine={mine} now={now} times={times} clash={clash} />
+        </View>
+      </Touchable>
+      {takesReplies(event, now) && (
+        <View style={styles.answers}>
+          <CardAnswers event={event} reply={mine.reply} onOpen={open} />
+        </View>
+      )}
+      <View style={[styles.foot, { backgroundColor: tones[standing.tone].fill }]} />
+    </Card>
+  );
+}
+
+export default memo(EventCard);
