@@ -22,10 +22,12 @@ export const tidyCode = (typed) =>
     .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
     .toLowerCase();
 
-/** Usernames and e-mail addresses ignore case and outer spaces. */
+/** Usernames and e-mail addresses ignore case, stray spaces and a keyboard's curled apostrophe. */
 export const tidySignInName = (typed) =>
   typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .replaceAll('’', "'")
     .trim()
     .toLowerCase();

@@ -1,0 +1,18 @@
+export const ACTIVITY_SUMMARIES = {
+  'signed-in': 'Signed in',
+  'signed-out': 'Signed out',
+  'new-device': 'Signed in on a new device',
+  'admin-signed-in': 'Signed in as an admin',
+  'password-chosen': 'Password chosen',
+  'password-changed': 'Password changed',
+  'password-reset': 'Password reset',
+  'password-reset-by-lodge': 'Password reset by the lodge',
+  'second-factor-changed': 'Way of getting sign-in codes changed',
+  'second-factor-reset': 'Sign-in codes reset by the lodge',
+  'recovery-code-used': 'Recovery code used',
+  'recovery-codes-renewed': 'New recovery codes made',
+  'device-signed-out': 'Signed out from another device',
+  'others-signed-out': 'All other devices signed out',
+  'device-removed': 'Device removed',
+  'device-revoked': 'Device removed by the lodge',
+};
