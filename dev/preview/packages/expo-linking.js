@@ -2,10 +2,12 @@ import { addControls } from '../Phone/controls';
 
 const listeners = new Set();
 const handedOn = [];
+let hasOtherApps = true;
 
 addControls({
   followLink: (url) => listeners.forEach((listener) => listener({ url })),
   openedLinks: () => handedOn,
+  refuseLinks: () => (hasOtherApps = false),
 });
 
 // The preview's /activate/NUMBER stands for cabletow://activate/NUMBER, for this launch only.
@@ -20,6 +22,7 @@ export function addEventListener(_type, listener) {
 }
 
 export async function openURL(url) {
+  if (!hasOtherApps) throw new Error(`Unable to open URL: ${url}`);
   handedOn.push(url);
   // A browser that a test drives must stay on this machine.
   if (!navigator.webdriver) open(url, '_blank', 'noopener');

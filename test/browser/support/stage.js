@@ -1,11 +1,8 @@
-import { inRepository } from '#dev/paths';
 import { startPreview } from '#dev/preview/host/server';
 import { startLodgeServer } from '#test/support/lodge-server';
 import { launchChromium } from './chromium.js';
 import { openPhone } from './phone.js';
 import { addSampleLodge } from './sample-lodge.js';
-
-const LOCAL_PUSH = { CABLETOW_PUSH_MODULE: inRepository('dev/senders/push.js') };
 
 /** A real server, the preview in front of it, and a Chromium in which to open phones. */
 export async function openStage({ env, server: givenServer } = {}) {
@@ -15,7 +12,7 @@ export async function openStage({ env, server: givenServer } = {}) {
   }
 
   try {
-    const server = givenServer ?? (await startLodgeServer({ env: { ...LOCAL_PUSH, ...env } }));
+    const server = givenServer ?? (await startLodgeServer({ env }));
     if (!givenServer) endings.push(() => server.stop());
     const { url, stop } = await startPreview({ serverUrl: server.url });
     endings.push(stop);
