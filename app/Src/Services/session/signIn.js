@@ -1,3 +1,4 @@
+import { CODE_ATTEMPTS } from '#protocol/sign-in';
 import { SECOND } from '#protocol/time';
 import { lockoutBegan, lockoutEnded } from '../../Store/install';
 import { saveState, store } from '../../Store/store';
@@ -28,7 +29,7 @@ async function noteRefusal(attempt, { kind, facts }) {
     const lockedUntil = inSeconds(facts.retryAfter);
     store.dispatch(lockoutBegan({ lodge, username, lockedUntil }));
     await saveState();
-    amendFlow(attempt, { lockedUntil });
+    amendFlow(attempt, { lockedUntil, attemptsLeft: CODE_ATTEMPTS });
   }
 }
 
