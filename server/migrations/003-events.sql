@@ -40,7 +40,7 @@ CREATE TABLE rsvps (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX rsvps_by_event ON rsvps (event_id);
 
--- What a member's latest operations on a reply were answered, in a fixed number of reused slots.
+-- What a member's latest operations on a reply were answered.
 CREATE TABLE rsvp_answers (
   member_id TEXT NOT NULL,
   event_id TEXT NOT NULL,
