@@ -5,6 +5,12 @@ import path from 'node:path';
 const OWNER_ONLY_FOLDER = { recursive: true, mode: 0o700 };
 const NEW_OWNER_ONLY_FILE = { flag: 'wx', mode: 0o600, flush: true };
 
+export const dataFolderPaths = (dataFolder) => ({
+  dataFolder,
+  databaseFile: path.join(dataFolder, 'cabletow.db'),
+  blobFolder: path.join(dataFolder, 'blobs'),
+});
+
 /** Makes the data folder and master key. Returns false, and changes nothing, if data is there. */
 export function createDataFolder({ databaseFile, blobFolder, masterKeyFile }) {
   if (fs.existsSync(databaseFile)) return false;

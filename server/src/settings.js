@@ -1,5 +1,6 @@
 import path from 'node:path';
 import envSchema from 'env-schema';
+import { dataFolderPaths } from './data-folder.js';
 
 const optionalText = { type: 'string', minLength: 1 };
 
@@ -27,9 +28,7 @@ export function readSettings(environment = process.env) {
   const values = envSchema({ schema, data: Object.fromEntries(given), env: false });
   const dataFolder = path.resolve(values.CABLETOW_DATA);
   return {
-    dataFolder,
-    databaseFile: path.join(dataFolder, 'cabletow.db'),
-    blobFolder: path.join(dataFolder, 'blobs'),
+    ...dataFolderPaths(dataFolder),
     masterKeyFile: path.resolve(
       values.CABLETOW_MASTER_KEY_FILE ?? path.join(dataFolder, 'master.key'),
     ),
