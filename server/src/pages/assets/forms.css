@@ -1,0 +1,109 @@
+.fields {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 20px;
+}
+
+.fields > * {
+  flex: 1 1 100%;
+  min-width: 0;
+}
+
+.fields > .half {
+  flex-basis: 16rem;
+}
+
+.fields h2 {
+  border-top: 1px solid var(--border);
+  font-size: 1.125rem;
+  padding-top: 20px;
+}
+
+fieldset {
+  border: 0;
+  padding: 0;
+}
+
+label,
+legend {
+  display: block;
+  font-weight: 600;
+  padding: 0 0 4px;
+}
+
+input,
+select,
+textarea {
+  background: var(--card);
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+  color: inherit;
+  display: block;
+  font: inherit;
+  min-height: 48px;
+  padding: 10px 12px;
+  width: 100%;
+}
+
+input[type='color'] {
+  cursor: pointer;
+  padding: 4px 8px;
+}
+
+input[type='file'] {
+  background: var(--tint);
+  border-style: dashed;
+  padding: 12px;
+}
+
+::file-selector-button {
+  background: var(--card);
+  border: 1px solid var(--navy);
+  border-radius: 8px;
+  color: var(--navy);
+  font: inherit;
+  margin-right: 12px;
+  padding: 8px 12px;
+}
+
+input[autocomplete='one-time-code'] {
+  font-size: 1.5rem;
+  letter-spacing: 0.3em;
+  text-align: center;
+}
+
+.choice {
+  align-items: center;
+  display: flex;
+  font-weight: 400;
+  gap: 12px;
+  min-height: 48px;
+  padding: 0;
+}
+
+.choice input {
+  accent-color: var(--navy);
+  flex: none;
+  min-height: 24px;
+  width: 24px;
+}
+
+.field > small,
+.fault {
+  margin-top: 4px;
+}
+
+[aria-invalid='true'] {
+  border: 2px solid var(--bad);
+}
+
+.fault {
+  color: var(--bad);
+  font-weight: 600;
+}
+
+.search {
+  display: flex;
+  gap: 12px;
+  max-width: 32rem;
+}
