@@ -125,11 +125,8 @@ CREATE INDEX code_sends_by_budget ON code_sends (budget, at);
 CREATE INDEX code_sends_by_time ON code_sends (at);
 
 -- Nonces of requests dated ahead of the server's clock. All others are kept in memory.
-CREATE TABLE postdated_nonces (
-  signed_at INTEGER NOT NULL,
-  fingerprint INTEGER NOT NULL,
-  PRIMARY KEY (signed_at, fingerprint)
-) STRICT, WITHOUT ROWID;
+CREATE TABLE postdated_nonces (signed_at INTEGER NOT NULL, fingerprint INTEGER PRIMARY KEY) STRICT;
+CREATE INDEX postdated_nonces_by_time ON postdated_nonces (signed_at);
 
 CREATE TABLE activity (
   id INTEGER PRIMARY KEY,

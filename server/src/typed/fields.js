@@ -7,11 +7,11 @@ export class Unreadable {
   }
 }
 
-/** Puts each given field through its reader, and refuses with every one that cannot be read. */
+/** Reads the given fields that have a reader, and refuses with every one that cannot be read. */
 export function readFields(input, readers) {
-  const entries = Object.entries(input)
-    .filter(([, value]) => value !== undefined)
-    .map(([field, value]) => [field, readers[field] ? readers[field](value) : value]);
+  const entries = Object.entries(readers)
+    .filter(([field]) => input[field] !== undefined)
+    .map(([field, read]) => [field, read(input[field])]);
   const errors = entries
     .filter(([, value]) => value instanceof Unreadable)
     .map(([field, { message }]) => ({ field, message }));

@@ -41,7 +41,7 @@ export function licenceIssuing(app) {
 
     /** Signs a licence ahead of the write that may grant it, since signing is asynchronous. */
     async draft(input) {
-      const device = readFields(input, { deviceName: readName });
+      const device = { ...input, ...readFields(input, { deviceName: readName }) };
       importDeviceKey(device.unwrapPublicKey, 'unwrapPublicKey');
       const { lodgeId, memberId, devicePublicKey } = device;
       const licenceId = newId();

@@ -1,5 +1,6 @@
 import { tidyLodgeNumber } from '#protocol/lodge-number';
 import { Problem } from '#protocol/problem';
+import { fetchEntry } from './remote-entry.js';
 
 /** Maps each number to one lodge, hosted here or linked from another server. */
 export function lodgeDirectory(app, table) {
@@ -32,20 +33,28 @@ export function lodgeDirectory(app, table) {
     links: () => selectLinks.all().map((entry) => JSON.parse(entry)),
 
     /** Linking the same lodge again refreshes its entry. */
-    link: (entry) =>
-      app.write(() => {
-        const number = entry.lodgeNumber;
+    async link(typed, url) {
+      const number = tidyLodgeNumber(typed);
+      const entry = await fetchEntry(app, number, url);
+      return app.write(() => {
         const linked = findLink(number);
         refuseIfHeld(number, table.findByNumber(number));
         if (linked?.lodgeId !== entry.lodgeId) refuseIfHeld(number, linked);
         replaceLink.run(number, JSON.stringify(entry));
-      }),
+        return entry;
+      });
+    },
 
     unlink: (typed) =>
       app.write(() => {
         const number = tidyLodgeNumber(typed);
-        if (deleteLink.run(number).changes > 0) return;
-        throw new Problem('unknown-lodge', { detail: `No linked lodge has the number ${number}.` });
+        const entry = findLink(number);
+        if (!entry)
+          throw new Problem('unknown-lodge', {
+            detail: `No linked lodge has the number ${number}.`,
+          });
+        deleteLink.run(number);
+        return entry;
       }),
   };
 }

@@ -26,6 +26,8 @@ export function memberRegister(app, table) {
   function tidy(actor, input) {
     const { username, ...details } = readFields(input, {
       displayName: readName,
+      degree: Number,
+      isAdmin: Boolean,
       username: readUsername,
       email: optional(readEmail),
       mobile: optional((typed) => readMobile(typed, app.lodges.byId(actor.lodgeId).timeZone)),
@@ -71,7 +73,7 @@ export function memberRegister(app, table) {
 
   function change(actor, memberId, input) {
     const before = get(actor, memberId);
-    const after = { ...before, ...tidy(actor, input), id: before.id };
+    const after = { ...before, ...tidy(actor, input) };
     const changed = Object.keys(CHANGE_WORDS).filter((field) => after[field] !== before[field]);
     if (changed.length === 0) return before;
 

@@ -21,7 +21,7 @@ const replayed = () =>
 export function freshness(app) {
   const recent = new NonceTable(NONCES_IN_MEMORY);
   const selectPostdated = app.database.prepare(
-    'SELECT 1 FROM postdated_nonces WHERE signed_at = ? AND fingerprint = ?',
+    'SELECT 1 FROM postdated_nonces WHERE fingerprint = ?',
   );
   const insertPostdated = app.database.prepare('INSERT INTO postdated_nonces VALUES (?, ?)');
   const deleteStale = app.database.prepare('DELETE FROM postdated_nonces WHERE signed_at < ?');
@@ -30,8 +30,8 @@ export function freshness(app) {
   // If the clock is put back, the start moves with it, or nothing would be accepted for a while.
   const startedAt = (now) => Math.min(start.date, now - Math.floor(performance.now() - start.tick));
 
-  function assertUnseen(signedAt, fingerprint) {
-    if (recent.has(signedAt, fingerprint) || selectPostdated.get(signedAt, fingerprint)) {
+  function assertUnseen(fingerprint) {
+    if (recent.has(fingerprint) || selectPostdated.get(fingerprint)) {
       throw replayed();
     }
   }
@@ -45,7 +45,7 @@ export function freshness(app) {
 
   const spendOnDisk = (signedAt, fingerprint) =>
     app.write(() => {
-      assertUnseen(signedAt, fingerprint);
+      assertUnseen(fingerprint);
       deleteStale.run(Date.now() - 2 * CLOCK_TOLERANCE);
       insertPostdated.run(signedAt, fingerprint);
     });
@@ -61,7 +61,7 @@ export function freshness(app) {
 
     const started = startedAt(now);
     if (signedAt < started && signer.issuedAt <= start.date) return refuseAsBefore(started);
-    assertUnseen(signedAt, fingerprint);
+    assertUnseen(fingerprint);
     recent.add(signedAt, fingerprint, now - CLOCK_TOLERANCE);
   };
 }
