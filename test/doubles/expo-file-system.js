@@ -111,6 +111,7 @@ export class File extends Entry {
       },
       writeBytes(bytes) {
         demand(mode !== FileMode.ReadOnly, 'The file was opened read-only.');
+        demand(bytes.constructor.name === 'Uint8Array', 'The native side takes no Buffer.');
         demand(!disk.files.has(name) || writeAt(name, this.offset, bytes), 'No space left.');
         this.offset += bytes.length;
       },

@@ -12,6 +12,7 @@ export const chacha20poly1305 = (key, nonce) => ({
     cipher.setAuthTag(sealed.subarray(-TAG_BYTES));
     const plain = cipher.update(sealed.subarray(0, -TAG_BYTES));
     cipher.final();
-    return plain;
+    // Expo's native modules know a byte array by its constructor's name, and throw on a Buffer.
+    return new Uint8Array(plain.buffer, plain.byteOffset, plain.length);
   },
 });

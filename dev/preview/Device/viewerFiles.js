@@ -1,10 +1,15 @@
-export function deleteViewerFiles() {}
+const addresses = new Map();
 
-export async function writeViewerFile(fill, signal) {
+export async function deleteViewerFile(name) {
+  URL.revokeObjectURL(addresses.get(name));
+  addresses.delete(name);
+}
+
+export const deleteViewerFiles = () => Promise.all([...addresses.keys()].map(deleteViewerFile));
+
+export async function writeViewerFile(name, fill) {
   const parts = [];
   await fill((bytes) => parts.push(bytes));
-  signal.throwIfAborted();
-  const uri = URL.createObjectURL(new Blob(parts));
-  signal.addEventListener('abort', () => URL.revokeObjectURL(uri));
-  return uri;
+  addresses.set(name, URL.createObjectURL(new Blob(parts)));
+  return addresses.get(name);
 }

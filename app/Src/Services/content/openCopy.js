@@ -1,8 +1,9 @@
 import { PDF_TYPE } from '#protocol/content';
 import { unwrapContentKey } from '#protocol/content-keys';
+import { newId } from '../../Device/crypto';
 import { readRange } from '../../Device/files';
 import { utf8Text } from '../../Device/utf8';
-import { writeViewerFile } from '../../Device/viewerFiles';
+import { deleteViewerFile, writeViewerFile } from '../../Device/viewerFiles';
 import { paginate } from '../../Helpers/book/paginate';
 import { decryptAge } from '../../Helpers/decryptAge';
 import { PhoneProblem } from '../../Helpers/failures';
@@ -26,7 +27,20 @@ async function openMarkdown(lodgeId, copy) {
 }
 
 async function openPdf(lodgeId, copy, signal) {
-  return { uri: await writeViewerFile((write) => decryptCopy(lodgeId, copy, write), signal) };
+  const name = `${newId()}.pdf`;
+  const fill = (write) =>
+    decryptCopy(lodgeId, copy, (chunk) => {
+      if (signal.aborted) throw new Error('The viewer has closed.');
+      write(chunk);
+    });
+
+  signal.addEventListener('abort', () => deleteViewerFile(name));
+  try {
+    return { uri: await writeViewerFile(name, fill) };
+  } catch (error) {
+    await deleteViewerFile(name);
+    throw error;
+  }
 }
 
 /**

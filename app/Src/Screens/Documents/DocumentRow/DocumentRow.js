@@ -32,7 +32,6 @@ export default function DocumentRow({ itemType, item, icon, subtitle, onOpen }) 
         icon={icon}
         title={item.title}
         subtitle={subtitle}
-        label={`${item.title}, ${subtitle}, ${pill.text}`}
         chevron={!isBook || Boolean(copy)}
         onPress={isBook && !copy ? download.start : onOpen}
       >

@@ -14,7 +14,6 @@ function Contents({ contents, onChoose }) {
       {contents.map(({ title, level, page }, index) => (
         <Touchable
           key={index}
-          label={`${title}, page ${page}`}
           onPress={() => onChoose(page)}
           style={[styles.entry, level > 2 && styles.subEntry]}
         >
@@ -60,11 +59,7 @@ export default function PageBar({ page, pageCount, contents, onTurn }) {
       <View style={styles.bar}>
         {turner('chevron-back', 'Previous page', page - 1)}
         {contents.length > 0 ? (
-          <Touchable
-            label={`Contents, ${placeAt(page)}`}
-            onPress={() => setListing(true)}
-            style={styles.middle}
-          >
+          <Touchable onPress={() => setListing(true)} style={styles.middle}>
             <Text bold tone="primary" maxFontSizeMultiplier={GROWTH}>
               Contents
             </Text>

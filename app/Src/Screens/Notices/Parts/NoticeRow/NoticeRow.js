@@ -15,7 +15,6 @@ export default function NoticeRow({ notice: { id, title, body, publishedAt } }) 
   return (
     <Card
       tone={unread ? 'primary' : undefined}
-      label={`${title}, ${date}, ${unread ? 'unread' : 'read'}`}
       onPress={() => navigation.navigate('NoticeDetail', { noticeId: id })}
       style={styles.card}
     >

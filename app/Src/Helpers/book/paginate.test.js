@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import { paginate } from './paginate';
+
+const PARAGRAPH = `${'A steady hand makes a straight wall. '.repeat(8).trim()}\n\n`;
+const BOOK = `# The Guide\n\n## Arriving\n\n${PARAGRAPH.repeat(9)}### Coats\n\n${PARAGRAPH}## Dining\n\n${PARAGRAPH}`;
+
+const titlesOf = (text) => paginate(text).contents.map(({ title }) => title);
+
+test('chapters open pages, and the contents give each heading’s page', () => {
+  const { pages, contents } = paginate(BOOK);
+  expect(contents).toEqual([
+    { title: 'The Guide', level: 1, page: 1 },
+    { title: 'Arriving', level: 2, page: 1 },
+    { title: 'Coats', level: 3, page: 2 },
+    { title: 'Dining', level: 2, page: 3 },
+  ]);
+  expect(pages[2]).toMatch(/^## Dining/);
+});
+
+test.each([
+  ['a byte order mark', `\uFEFF${BOOK}`],
+  ['Windows line ends', BOOK.replaceAll('\n', '\r\n')],
+  ['old Mac line ends', BOOK.replaceAll('\n', '\r')],
+  ['empty lines round it', `\n\n${BOOK}\n\n`],
+  ['front matter', `---\ntitle: The Guide\ntags:\n- lodge\n---\n${BOOK}`],
+])('a book saved with %s reads the same', (saved, text) => {
+  expect(paginate(text)).toEqual(paginate(BOOK));
+});
+
+test('titles lose their markup, and underlined ones count', () => {
+  const text =
+    '# **1\\. Dues** ##\n\n## [Rule_7](x) {#r7}\n\nGuests\n======\n\ntext\n\n---\n\n#7 seat';
+  expect(titlesOf(text)).toEqual(['1. Dues', 'Rule_7', 'Guests']);
+});
+
+test('a fenced block holds no headings, and is not split', () => {
+  const fenced = `\`\`\`\n# not a heading\n\n${PARAGRAPH.repeat(4)}\`\`\``;
+  const { pages, contents } = paginate(`${PARAGRAPH.repeat(4)}${fenced}\n\n${BOOK}`);
+  expect(pages[0]).toContain(fenced);
+  expect(contents[0]).toEqual({ title: 'The Guide', level: 1, page: 2 });
+});
+
+test('an embedded picture takes up no pages', () => {
+  const { pages } = paginate(`![Crest](data:image/png;base64,${'QUJD'.repeat(9000)})`);
+  expect(pages).toEqual(['![Crest](picture)']);
+});
+
+test('whatever the text, its pages hold all of it, and none is too long or ends mid-character', () => {
+  const parts = ['# A\n', '### B\n', '```\n', '---\n', '\n', 'word ', 'x', '🙂', PARAGRAPH];
+  const run = fc.tuple(fc.constantFrom(...parts), fc.constantFrom(1, 1, 7, 5000));
+  const holdsAll = (runs) => {
+    const text = runs.map(([part, times]) => part.repeat(times).slice(0, 10_000)).join('');
+    const { pages } = paginate(text);
+    const isSound = (page) => page.length <= 8000 && !/[\uD800-\uDBFF]/.test(page.at(-1));
+    return pages.join('') === text.trim() && pages.every(isSound);
+  };
+  fc.assert(fc.property(fc.array(run), holdsAll), { seed: 6, numRuns: 200 });
+});
