@@ -12,6 +12,7 @@ export async function startSenders(onMessage) {
 
   return {
     env: { ...mail.env, ...smsEnv },
+    setMailDown: mail.setDown,
     stop() {
       textInbox.off('message', receive);
       return mail.stop();

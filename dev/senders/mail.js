@@ -5,6 +5,7 @@ import { SMTPServer } from 'smtp-server';
 /** An SMTP server on loopback that delivers nothing. `inbox` emits each 'message'. */
 export async function startMailServer() {
   const inbox = new EventEmitter();
+  let isDown = false;
 
   async function receive(stream, { envelope }) {
     const { subject, text, html, attachments } = await simpleParser(stream);
@@ -18,6 +19,7 @@ export async function startMailServer() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect: (session, done) => done(isDown ? new Error('Not taking mail') : null),
     onData: (stream, session, done) => receive(stream, session).then(() => done(), done),
   });
   // A sender that is killed drops its connection, which is no fault of this server.
@@ -30,6 +32,9 @@ export async function startMailServer() {
     env: {
       CABLETOW_SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
       CABLETOW_MAIL_FROM: 'Cabletow <lodge@cabletow.example>',
+    },
+    setDown(down) {
+      isDown = down;
     },
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { adminRequester } from '#dev/admin-client';
 import { bodyOf, messageOf, send } from '#dev/http-client';
 import { startSenders } from '#dev/senders/index';
+import { pushes } from '#dev/senders/push';
 import { buildApp } from '#server/app';
 import { createDataFolder } from '#server/data-folder';
 import { readSettings } from '#server/settings';
@@ -22,7 +23,8 @@ function remembered(map, key, make) {
 /** The real server, listening on loopback, with a temporary data folder and local mail and SMS. */
 export async function startLodgeServer({ env } = {}) {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'cabletow-'));
-  const [sent, logLines] = [[], []];
+  const [sent, pushed, logLines] = [[], [], []];
+  const notePush = (push) => pushed.push(push);
   const [admins, signInQueues] = [new Map(), new Map()];
   const senders = await startSenders((message) => sent.push(message));
   const allEnv = { CABLETOW_DATA: folder, PORT: '0', ...senders.env, ...env };
@@ -48,9 +50,13 @@ export async function startLodgeServer({ env } = {}) {
     addMember: (lodge, details) => addMember(server.app, lodge, details),
     codeFor: (member) => codeFor(server.app, member, sent),
     sent: () => [...sent],
+    setMailDown: senders.setMailDown,
     log: () => logLines.join(''),
     moveClock: (ms) => moveClock(server, ms),
     newPhone: (details) => newSigningPhone(server.url, details),
+
+    /** Pushes go out after a commit, so it waits for one. */
+    pushes: () => server.app.write(() => {}).then(() => [...pushed]),
 
     /** An unsigned request. */
     request: (...details) => send(server.url, messageOf(...details)),
@@ -89,6 +95,7 @@ export async function startLodgeServer({ env } = {}) {
     async stop() {
       await server.app.close();
       await senders.stop();
+      pushes.off('sent', notePush);
       releaseClock(server);
       await fs.rm(folder, { recursive: true, force: true });
     },
@@ -98,5 +105,6 @@ export async function startLodgeServer({ env } = {}) {
     await senders.stop();
     throw error;
   });
+  pushes.on('sent', notePush);
   return server;
 }
