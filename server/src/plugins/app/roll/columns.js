@@ -6,15 +6,19 @@ const HEADINGS = {
     /^(full|display|members?|brothers?)?names?(infull|ofmember|ofbrother)?$/,
     /^(member|brother)$/,
   ],
-  firstName: [/^(first|fore|given|christian)names?$/],
-  surname: [/^(sur|last|family)names?$/],
+  firstName: [
+    /^(first|fore|given|christian)names?$/,
+    /^(first|knownas|preferredname)$/,
+    /^initials$/,
+  ],
+  surname: [/^(sur|last|family)names?$|^last$/],
   email: [/^e?mail(address)?$/, /^(home|personal|primary|main|contact)?email(address)?1?$/],
   mobile: [
     /^(mobile|mob|cell)(phone|tel|telephone)?(number|no)?$/,
     /^(tel|telephone|phone)(mobile|mob|cell)$/,
     /^(contact)?(phone|telephone|tel)(number|no)?$|^contact(number|no)$/,
   ],
-  degree: [/^(masonic|craft|current|highest)?(degree|deg)(held)?$/],
+  degree: [/^(masonic|craft|current|highest)?(degree|deg)(held)?$/, /^(masonic)?rank$/],
   username: [/^user(name|id)$|^login(name)?$/],
   status: [/^(member|membership)?status$/],
 };

@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { findHeader } from './columns.js';
-import { MAX_ROLL_ROWS, refuseRoll } from './limits.js';
+import { MAX_ROLL_COLUMNS, MAX_ROLL_ROWS, refuseRoll } from './limits.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -9,7 +9,8 @@ function parseWith(delimiter, bytes) {
   let rowsRead = 0;
   const keepIfFilled = (cells, { records, empty_lines: emptyLines }) => {
     rowsRead = records + emptyLines;
-    if (cells.some(Boolean)) rows.push({ number: rowsRead, cells });
+    if (cells.some(Boolean))
+      rows.push({ number: rowsRead, cells: cells.slice(0, MAX_ROLL_COLUMNS) });
     if (rows.length > MAX_ROLL_ROWS) throw new RangeError('Too many rows');
   };
   try {

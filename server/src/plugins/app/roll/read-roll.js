@@ -1,8 +1,9 @@
 import { fileTypeFromBuffer } from 'file-type';
+import { quoted } from './cells.js';
 import { doubledHeadings, findHeader, unusedHeadings } from './columns.js';
 import { readCsv } from './csv.js';
 import { MAX_ROLL_BYTES, MAX_ROLL_ROWS, refuseRoll, rollTooLarge } from './limits.js';
-import { quoted, readRow } from './rows.js';
+import { readRow } from './rows.js';
 import { readWorkbook } from './workbook.js';
 
 const OTHER_FORMATS = {

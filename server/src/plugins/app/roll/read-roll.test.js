@@ -32,7 +32,7 @@ const SAVED_AS = {
   'other headings': [PLAIN.replace(HEADER, 'FULL NAME ,E-mail address,Mobile No.,Degree (1-3)')],
   'headings repeated on each page': [`${HEADER}\n${ARTHUR}\n${HEADER}\n${JOSE}`],
   'a total, sections and notes': [
-    `${HEADER}\nMaster Masons,,,\n${ARTHUR}\nHonorary\n${JOSE}\nTotal,,,4\nPlease do not copy\nChecked 3/1/27`,
+    `${HEADER}\nMaster Masons,,,\n${ARTHUR}\nHonorary\n${JOSE}\nTotal,,7400123456,4\nPlease do not copy\nChecked 3/1/27`,
   ],
   'pasted text': [PLAIN.normalize('NFD').replace("'", '’').replace('r P', 'r\u00a0 P')],
   'dashes for nothing': [PLAIN.replace(',,,', ',n/a,-,')],
@@ -66,6 +66,18 @@ test('a degree is read from a number, initials or words, and never guessed', () 
   for (const [degree, ...texts] of spellings) {
     for (const text of texts) assert.equal(readDegree(text), degree, text);
   }
+});
+
+test('a mobile that a spreadsheet treated as a number keeps its digits', async () => {
+  for (const cell of ['7400123456.0', '"7,400,123,456"', '7.400123456E+09', '="7400123456"']) {
+    const { entries } = await read(`Name,Mobile\nAlan Reed,${cell}`);
+    assert.equal(entries[0].mobile, '7400123456', cell);
+  }
+});
+
+test('half a name is pointed out', async () => {
+  const { notes } = await read('First,Last,Rank\nAlan,,MM\nMin,Na,EA');
+  assert.deepEqual(notes, [{ row: 2, text: '“Alan” may be only half of a name.' }]);
 });
 
 test('a title is dropped, and an initial or a name that looks like one is kept', () => {

@@ -1,8 +1,7 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort, workerData as bytes } from 'node:worker_threads';
 import { unzipSync } from 'fflate';
 import readSheets from 'read-excel-file/universal';
-
-const { bytes, maxBytes, maxRows } = workerData;
+import { MAX_ROLL_COLUMNS, MAX_ROLL_ROWS, MAX_UNPACKED_MEGABYTES } from './limits.js';
 
 function unpackedSize() {
   let total = 0;
@@ -21,11 +20,13 @@ const asText = (cell) =>
 const filledRows = (data) =>
   data
     .flatMap((cells, index) =>
-      cells.some((cell) => cell !== null) ? { number: index + 1, cells: cells.map(asText) } : [],
+      cells.some((cell) => cell !== null)
+        ? { number: index + 1, cells: cells.slice(0, MAX_ROLL_COLUMNS).map(asText) }
+        : [],
     )
-    .slice(0, maxRows + 1);
+    .slice(0, MAX_ROLL_ROWS + 1);
 
-if (unpackedSize() > maxBytes) {
+if (unpackedSize() > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
   parentPort.postMessage({ tooLarge: true });
 } else {
   const sheets = await readSheets(bytes);

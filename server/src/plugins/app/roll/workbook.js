@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { SECOND } from '#protocol/time';
-import { MAX_ROLL_ROWS, MAX_UNPACKED_MEGABYTES, refuseRoll } from './limits.js';
+import { MAX_UNPACKED_MEGABYTES, refuseRoll } from './limits.js';
 
 const TOO_LARGE =
   `The workbook unpacks to more than the limit of ${MAX_UNPACKED_MEGABYTES} MB. ` +
@@ -12,7 +12,7 @@ const UNREADABLE =
 /** A few bytes can describe a billion empty cells, so a worker reads them with bounded means. */
 export async function readWorkbook(bytes) {
   const worker = new Worker(new URL('workbook-worker.js', import.meta.url), {
-    workerData: { bytes, maxBytes: MAX_UNPACKED_MEGABYTES * 1024 * 1024, maxRows: MAX_ROLL_ROWS },
+    workerData: bytes,
     resourceLimits: { maxOldGenerationSizeMb: 160 },
     execArgv: [],
   });
