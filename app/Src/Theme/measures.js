@@ -1,5 +1,6 @@
 const fonts = {
   regular: 'Poppins_400Regular',
+  italic: 'Poppins_400Regular_Italic',
   semibold: 'Poppins_600SemiBold',
   bold: 'Poppins_700Bold',
 };

@@ -7,6 +7,7 @@ extend([a11yPlugin]);
 const TEXT_CONTRAST = 4.5;
 const SHAPE_CONTRAST = 3;
 const FAINTEST_FILL = 1.3;
+const FAINTEST_TINT = 1.15;
 
 const contrast = (one, other) => colord(one).contrast(other);
 
@@ -29,7 +30,8 @@ function filledWith(colour) {
 
 export function tintOf(colour, dark) {
   const { h, s } = colord(colour).toHsl();
-  return colord({ h, s: Math.min(s, dark ? 34 : 62), l: dark ? 17 : 94 }).toHex();
+  if (dark) return colord({ h, s: Math.min(s, 34), l: 17 }).toHex();
+  return shadeAgainst({ h, s: Math.min(s, 58), l: 95 }, [PAPER], { ratio: FAINTEST_TINT });
 }
 
 /** What buttons, pills and banners need of one colour. `grounds` are all that text may lie on. */

@@ -9,7 +9,7 @@ export function codeAfter(code, text) {
   if (whole) return digitsOf(whole);
   const digits = digitsOf(text);
   if (digits.length === CODE_LENGTH) return digits;
-  // A quick second key lands in the same box, behind the digit that is already counted.
-  const overtook = text.length > 1 && digits[0] === code.at(-1);
-  return (code + digits.slice(overtook ? 1 : 0)).slice(0, CODE_LENGTH);
+  // A key that outruns the caret lands in the same box, behind digits that are already counted.
+  const overtook = text.length > 1 && code.endsWith(text.slice(0, -1));
+  return (code + (overtook ? digitsOf(text.at(-1)) : digits)).slice(0, CODE_LENGTH);
 }

@@ -10,6 +10,8 @@ export default makeStyles(({ colors, space, radius, shadow }) => ({
     padding: space.xl,
     paddingBottom: space.md,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     ...shadow.high,
   },

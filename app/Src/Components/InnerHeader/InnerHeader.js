@@ -13,7 +13,7 @@ export default function InnerHeader({ title, onBack, action }) {
       {onBack && <IconButton filled icon="arrow-back" label="Back" onPress={onBack} />}
       <View style={styles.title}>
         {title ? (
-          <Text heading variant="subtitle" maxFontSizeMultiplier={TITLE_GROWTH}>
+          <Text heading numberOfLines={2} variant="subtitle" maxFontSizeMultiplier={TITLE_GROWTH}>
             {title}
           </Text>
         ) : null}

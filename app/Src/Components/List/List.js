@@ -48,6 +48,7 @@ export default function List({
         padding: space.gutter,
         paddingBottom: space.gutter + (inTabs ? 0 : bottom),
       }}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       refreshControl={usePullToRefresh(onRefresh, refreshing)}

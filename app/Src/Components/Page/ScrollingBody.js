@@ -17,6 +17,7 @@ export default function ScrollingBody({
   const styles = useStyles();
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={ROOM_UNDER_CARET}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh, refreshing)}

@@ -6,6 +6,7 @@ import FieldError from '../FieldError/FieldError';
 import Text from '../Text/Text';
 import autofillHints from './autofillHints';
 import useStyles from './TextFieldStyles';
+import useFocusOnFault from './useFocusOnFault';
 
 function Counter({ text, limit }) {
   const { length } = [...text];
@@ -27,12 +28,14 @@ export default function TextField({
   autofill,
   accessory,
   onChangeText,
+  ref,
   ...input
 }) {
   const { dark, colors, tones, growth } = useLook();
   const styles = useStyles();
   const [{ value = '' }, { touched, error }, { setValue, setTouched }] = useField(name);
   const [focused, setFocused] = useState(false);
+  const inputRef = useFocusOnFault(name, ref);
   const fault = touched ? error : undefined;
 
   const change = (text) => {
@@ -50,8 +53,16 @@ export default function TextField({
       <Text bold variant="caption" aria-hidden>
         {label}
       </Text>
-      <View style={[styles.box, focused && styles.focused, fault && styles.faulty]}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          fault && styles.faulty,
+          input.readOnly && styles.readOnly,
+        ]}
+      >
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(fault)}
           value={value}

@@ -14,6 +14,7 @@ export default makeStyles(({ colors, tones, type, fonts, space, radius, touch })
   },
   focused: edged(tones.primary.text),
   faulty: edged(tones.error.text),
+  readOnly: { borderColor: colors.tint, backgroundColor: colors.tint },
   input: {
     flex: 1,
     minWidth: 0,

@@ -11,10 +11,15 @@ import useStyles from './ToastHostStyles';
 const READING_TIME = 7000;
 
 function Note({ text1, text2, props: { tone }, hide }) {
+  const { tones } = useLook();
   const styles = useStyles();
   const largeText = useLargeText();
   return (
-    <Pressable role="alert" onPress={() => hide()} style={styles.note}>
+    <Pressable
+      role="alert"
+      onPress={() => hide()}
+      style={[styles.note, { borderColor: tones[tone].text }]}
+    >
       {!largeText && <IconDisc icon={toneIcons[tone]} tone={tone} size={44} />}
       <View style={styles.words}>
         <Text bold>{text1}</Text>

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import useAction from '../useAction';
 import { useCurrentLodge } from '../useCurrentLodge';
+import { useOnline } from '../useOnline';
 
 /** A list that is fetched afresh on each visit: an old one could hide an intruder. */
 export default function useLiveList(name, fetchList, options) {
@@ -10,12 +12,15 @@ export default function useLiveList(name, fetchList, options) {
     queryFn: () => fetchList(lodgeId),
     staleTime: 0,
     gcTime: 0,
-    retry: false,
-    networkMode: 'always',
-    refetchOnReconnect: true,
     ...options,
   });
   const pull = useAction(() => refetch());
+
+  const online = useOnline();
+  useEffect(() => {
+    if (online) refetch({ cancelRefetch: false });
+  }, [online, refetch]);
+
   return {
     rows: data ?? [],
     loading: isPending,

@@ -23,6 +23,20 @@ const leadingTo = (field) => ({
   onSubmitEditing: () => field.current.focus(),
 });
 
+function Hindrance({ failure, onRetry }) {
+  if (failure?.kind === 'unreachable' && failure.reason !== 'offline') {
+    return (
+      <Banner
+        tone="warning"
+        title="Your password may have changed"
+        message={`${failure.message} Remember both passwords until this is confirmed.`}
+        action={{ title: 'Retry', onPress: onRetry }}
+      />
+    );
+  }
+  return <Setback failure={failure} onRetry={onRetry} />;
+}
+
 export default function PasswordForm({ onChanged }) {
   const { form, busy, failure } = usePasswordChange(onChanged);
   const online = useOnline();
@@ -60,8 +74,13 @@ export default function PasswordForm({ onChanged }) {
         />
         <RuleList rules={newPasswordChecks(form.values)} />
       </Card>
-      {online && <Setback failure={failure} onRetry={form.submitForm} />}
-      <Button title="Change password" busy={busy} disabled={!online} onPress={form.submitForm} />
+      <Hindrance failure={failure} onRetry={form.submitForm} />
+      <Button
+        title={online ? 'Change password' : 'Connect to continue'}
+        busy={busy}
+        disabled={!online}
+        onPress={form.submitForm}
+      />
       <DiscardGuard when={form.dirty && !busy} />
     </FormikProvider>
   );

@@ -3,10 +3,7 @@ import { Button, Card, Cluster, Fact, Pill, Row } from '../../../Components';
 import { useTimeFormat } from '../../../Hooks/useTimeFormat';
 import useStyles from './MyDevicesStyles';
 
-const PLATFORMS = {
-  ios: { name: 'iOS', icon: 'logo-apple' },
-  android: { name: 'Android', icon: 'logo-android' },
-};
+const PLATFORM_NAMES = { ios: 'iOS', android: 'Android' };
 
 const STANDINGS = {
   current: { text: 'This device', tone: 'primary', solid: true },
@@ -20,7 +17,7 @@ function History({ device: { platform, status, current, issuedAt, lastSeenAt, wi
   const times = useTimeFormat();
   return (
     <>
-      <Fact icon="ribbon-outline">{`${PLATFORMS[platform].name}, licensed on ${times.date(issuedAt)}`}</Fact>
+      <Fact icon="ribbon-outline">{`${PLATFORM_NAMES[platform]}, licensed on ${times.date(issuedAt)}`}</Fact>
       <Fact icon="time-outline">
         {current ? 'In use now' : `Last seen ${times.dateTime(lastSeenAt)}`}
       </Fact>
@@ -41,10 +38,10 @@ function History({ device: { platform, status, current, issuedAt, lastSeenAt, wi
 
 export default function DeviceCard({ device, onSignOut, onRemove }) {
   const styles = useStyles();
-  const { deviceName, platform, status, current, revokedAt } = device;
+  const { deviceName, status, current, revokedAt } = device;
   return (
     <Card padded={false}>
-      <Row icon={PLATFORMS[platform].icon} title={deviceName}>
+      <Row icon="phone-portrait-outline" title={deviceName}>
         <Pill {...STANDINGS[current ? 'current' : status]} />
       </Row>
       <View style={styles.part}>

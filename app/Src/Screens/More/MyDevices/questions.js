@@ -6,7 +6,7 @@ export const questionsFor = ({ signOut, signOutOthers, remove }) => ({
   signOut: (device) => ({
     title: `Sign out ${device.deviceName}?`,
     message: 'It will need your password and a code to get back in. Its downloads are kept.',
-    confirmTitle: 'Sign out',
+    confirmTitle: 'Sign it out',
     async onPassword(password) {
       await signOut(device, password);
       notify({ title: `${device.deviceName} was signed out` });

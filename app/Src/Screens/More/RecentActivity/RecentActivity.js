@@ -3,7 +3,14 @@ import useActivity from '../../../Hooks/more/useActivity';
 import { useTimeFormat } from '../../../Hooks/useTimeFormat';
 import LiveList from '../Parts/LiveList/LiveList';
 
-const ICONS = {};
+const ICONS = [
+  [/signed-in/, 'log-in-outline'],
+  [/signed-out/, 'log-out-outline'],
+  [/device/, 'phone-portrait-outline'],
+  [/second-factor/, 'keypad-outline'],
+  [/recovery/, 'help-buoy-outline'],
+];
+const iconOf = (kind) => ICONS.find(([pattern]) => pattern.test(kind))?.[1] ?? 'key-outline';
 
 const NOTHING_YET = {
   icon: 'time-outline',
@@ -16,7 +23,7 @@ function Entry({ entry: { kind, summary, deviceName, at } }) {
   return (
     <Card padded={false}>
       <Row
-        icon={ICONS[kind] ?? 'shield-outline'}
+        icon={iconOf(kind)}
         title={summary}
         subtitle={deviceName ? `${deviceName}\n${when}` : when}
       />
