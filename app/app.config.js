@@ -59,8 +59,14 @@ module.exports = () => {
       'expo-background-task',
       [
         'expo-build-properties',
-        // react-native-pdf's renderer and React Native each bring a copy of the C++ runtime.
-        { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } },
+        {
+          android: {
+            // Before Android 8, expo-file-system moves a file by copying it, which is not atomic.
+            minSdkVersion: 26,
+            // react-native-pdf's renderer and React Native each bring a copy of the C++ runtime.
+            packagingOptions: { pickFirst: ['**/libc++_shared.so'] },
+          },
+        },
       ],
       ['expo-calendar', { calendarPermission: CALENDAR_REASON, remindersPermission: false }],
       ['expo-dev-client', { addGeneratedScheme: false }],

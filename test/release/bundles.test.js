@@ -17,7 +17,7 @@ const FONTS_IN_USE = ['Ionicons', 'Poppins_400Regular', 'Poppins_600SemiBold', '
 const SHIPPED_SOURCE = /^\/(app\/(index\.js|App\.js|Src\/)|protocol\/)/;
 const MARKS_OF_TOOLING = [
   SAMPLE_PASSWORD,
-  ...SAMPLE_LOGINS.map(({ displayName }) => displayName),
+  ...SAMPLE_LOGINS.map(({ member }) => member.displayName),
   ...SAMPLE_LODGES.flatMap(({ number, details }) => [number, details.name]),
   '/dev/pushes',
   'changeBiometricSet',

@@ -76,7 +76,8 @@ describe('the Android project', () => {
     assert.doesNotMatch(rules, /<include domain="(?!sharedpref")/);
   });
 
-  test('allows no plain HTTP, and packs one copy of the C++ runtime', () => {
+  test('needs Android 8, allows no plain HTTP, and packs one C++ runtime', () => {
+    assert.match(read('android/gradle.properties'), /android\.minSdkVersion=26/);
     assert.doesNotMatch(manifest(), /usesCleartextTraffic/);
     assert.match(read('android/gradle.properties'), /pickFirsts=\*\*\/libc\+\+_shared\.so/);
   });

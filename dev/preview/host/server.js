@@ -3,20 +3,33 @@ import fs from 'node:fs';
 import http from 'node:http';
 import { inRepository } from '#dev/paths';
 import { streamPushes } from '#dev/senders/push';
+import { DAY, SECOND } from '#protocol/time';
 import { loadBundle } from './bundle.js';
 import { relay } from './relay.js';
-
-// Fixed, because the browser keeps the phone's storage by address.
-export const PREVIEW_PORT = 8358;
 
 const serve = (type, body) => (_request, response) =>
   response.writeHead(200, { 'content-type': type }).end(body);
 const serveFile = (type, file) => serve(type, fs.readFileSync(inRepository(file)));
 
-/** Serves the app on loopback, with every other path passed on to the server at `serverUrl`. */
-export async function startPreview({ serverUrl, port = 0 }) {
-  const bundle = await loadBundle();
+function servePage(dataId) {
   const page = serveFile('text/html', 'dev/preview/host/page.html');
+  return (request, response) => {
+    const cookie = `preview-${request.socket.localPort}=${dataId}`;
+    if (dataId && !request.headers.cookie?.includes(cookie)) {
+      response.setHeader('clear-site-data', '"storage"');
+      response.setHeader('set-cookie', `${cookie}; Path=/; Max-Age=${(365 * DAY) / SECOND}`);
+    }
+    return page(request, response);
+  };
+}
+
+/**
+ * Serves the app on loopback, with every other path passed on to the server at `serverUrl`. A
+ * browser that last came under another `dataId` knows lodges that are gone, and starts as a new phone.
+ */
+export async function startPreview({ serverUrl, port = 0, dataId }) {
+  const bundle = await loadBundle();
+  const page = servePage(dataId);
   const handlers = {
     '/': page,
     '/preview/app.js': serve('text/javascript; charset=utf-8', bundle.script),

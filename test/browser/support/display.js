@@ -1,5 +1,9 @@
 const TALLEST_PICTURE = 4000;
 
+// Screens under the top one stay in the page, hidden only from screen readers. Labels and
+// ornaments are hidden in the same way, but hold no control or heading.
+export const COVERED_SCREEN = '[aria-hidden="true"]:has([role="button"], [role="heading"])';
+
 export const LOOKS = {
   light: { width: 390, height: 844, fontScale: 1, dark: false },
   dark: { width: 390, height: 844, fontScale: 1, dark: true },
