@@ -1,7 +1,8 @@
 import { guestKey } from '#protocol/guests';
+import { server } from '#test/app/support/server';
 import { until } from '#test/app/support/until';
 import { guestsNamed } from '#test/support/event-fixtures';
-import { newLodge, RSVP_CALL, server } from './support/lodge';
+import { newLodge, RSVP_CALL } from './support/lodge';
 import { randomSequences } from './support/randomSteps';
 import { watchHistory } from './support/serverHistory';
 import { gist, watchedPhone } from './support/watchedPhone';

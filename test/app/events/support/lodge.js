@@ -1,13 +1,7 @@
+import { NO_REPLY } from '#protocol/rsvp';
 import { newPhone } from '#test/app/support/phone';
+import { server } from '#test/app/support/server';
 import { secretaryOf } from '#test/support/event-fixtures';
-import { startRemoteServer } from '#test/support/remote-server';
-
-/** The test file's server, once its tests are running. */
-export const server = {};
-
-beforeAll(async () => Object.assign(server, await startRemoteServer()));
-afterEach(() => server.proxy.clear());
-afterAll(() => server.stop());
 
 export const RSVP_CALL = { method: 'PUT', path: '/rsvp' };
 
@@ -27,4 +21,15 @@ export async function newLodge({ degree = 1, ...details } = {}) {
       return phone;
     },
   };
+}
+
+/** A member with one invitation, on his phone. `booked` gives what the Secretary sees of him. */
+export async function invited(details, phoneOptions) {
+  const world = await newLodge();
+  const event = await world.secretary.publish(details);
+  const phone = await world.signIn(phoneOptions);
+  const line = () => world.secretary.lineOf(event, world.member);
+  const booked = () =>
+    line().then(({ status, guests } = NO_REPLY) => [status, ...guests.map(({ name }) => name)]);
+  return { ...world, event, phone, line, booked, sync: () => phone.sync(world.lodgeId) };
 }

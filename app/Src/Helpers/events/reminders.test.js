@@ -1,0 +1,24 @@
+import { DAY, HOUR, toWireTime } from '#protocol/time';
+import { remindersFor } from './reminders';
+
+const now = new Date(2027, 0, 11, 9).getTime();
+
+function remindersOfEventAt(at) {
+  const [rsvpDeadline, endAt] = [at, at + HOUR].map(toWireTime);
+  const event = { id: 'event', rsvpDeadline, startAt: rsvpDeadline, endAt };
+  return remindersFor([event], new Map(), { lodgeNow: now, phoneNow: now });
+}
+
+test('no reminder rings at night, whatever the hour of the deadline', () => {
+  for (let deadline = now + 5 * DAY; deadline < now + 6 * DAY; deadline += HOUR / 2) {
+    const [{ at }] = remindersOfEventAt(deadline);
+    expect(new Date(at).getHours()).toBeGreaterThanOrEqual(8);
+    expect(new Date(at).getHours()).toBeLessThan(21);
+    expect(deadline - at).toBeGreaterThanOrEqual(DAY);
+  }
+});
+
+test('within a day of the deadline there is a last call, and none that is already past', () => {
+  expect(remindersOfEventAt(now + 8 * HOUR)).toMatchObject([{ at: now + 5 * HOUR }]);
+  expect(remindersOfEventAt(now + HOUR)).toEqual([]);
+});
