@@ -1,5 +1,5 @@
 import { AEAD_AES_256_GCM, CipherSuite, KDF_HKDF_SHA256, KEM_DHKEM_P256_HKDF_SHA256 } from 'hpke';
-import { base64url } from 'jose';
+import * as base64url from 'jose/base64url';
 
 /** Carries the wrapped key, on the reply that holds a blob's last byte. */
 export const CONTENT_KEY_HEADER = 'cabletow-content-key';

@@ -106,6 +106,14 @@ test('the type comes from the bytes, and prose that starts like a binary format 
   assert.equal(await typeOf(Buffer.from('é'.repeat(100_001))), 'text/markdown');
 });
 
+test('a book sent inside a form is refused, not stored with its wrapping', async () => {
+  const { body } = await server.request('POST', '/admin/api/books?title=Form', bookOf(1), {
+    authorization: `Bearer ${await server.adminToken(lodge)}`,
+    'content-type': 'multipart/form-data; boundary=part',
+  });
+  assert.equal(body.detail, 'Send the file itself, not a form.');
+});
+
 test('a title is trimmed, and one of spaces alone is refused', async () => {
   assert.equal((await publish.file({ title: '  Minutes ' })).title, 'Minutes');
   await assert.rejects(publish.book({ title: '   ' }), /title is required/);

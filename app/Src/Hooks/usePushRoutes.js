@@ -35,7 +35,7 @@ export default function usePushRoutes(navigationRef) {
   );
 
   useEffect(() => {
-    if (!inItsLodge) setRoute(null);
+    if (route && !inItsLodge) setRoute(null);
     if (!route || !inItsLodge || stage !== 'open') return;
     let awaited = true;
     reachItem(route).then((failure) => {

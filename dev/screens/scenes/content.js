@@ -1,3 +1,5 @@
+import { TIME_HEADER } from '#protocol/headers';
+import { Problem } from '#protocol/problem';
 import { bookOf, pdfTitled, publisherOf } from '#test/support/documents';
 
 async function signInAt(tab, { server, phone, addSampleLodge }, wanted = { content: true }) {
@@ -10,8 +12,13 @@ async function signInAt(tab, { server, phone, addSampleLodge }, wanted = { conte
 
 export default {
   async 'a lodge with nothing published'(stage) {
-    const { phone, shot } = stage;
+    const { phone, page, shot } = stage;
+    await page.route('**/sync*', (route) => route.abort());
     await signInAt('Library', stage, {});
+    await phone.see('Could not load this');
+    await shot('library-not-loaded');
+    await page.unroute('**/sync*');
+    await phone.press('Retry');
     await phone.see('No books yet');
     await shot('library-empty');
     await phone.press('Files');
@@ -95,7 +102,7 @@ export default {
     await phone.hold('/blob');
     await publish.admin('PUT', `files/${files.summons.id}/blob`, await pdfTitled('Summons'));
     await sync();
-    await phone.see('Updating, 0%');
+    await phone.see('Getting a newer version');
     await shot('file-updating');
     await publish.admin('DELETE', `files/${files.summons.id}`);
     await publish.file({ title: 'Accounts', category: 'other' }, Buffer.from('%PDF-1.7 cut short'));
@@ -160,5 +167,12 @@ export default {
     await phone.press('Send to the lodge');
     await phone.see('Queued');
     await shot('feedback-history');
+
+    const headers = { [TIME_HEADER]: String(Date.now()) };
+    const json = new Problem('too-large').toJSON();
+    await page.route('**/feedback', (route) => route.fulfill({ status: 413, headers, json }));
+    await phone.setOffline(false);
+    await page.getByText('Delete this message').scrollIntoViewIfNeeded();
+    await shot('feedback-refused');
   },
 };

@@ -18,6 +18,8 @@ const TITLE_MARKUP = /\\(.)|\]\([^)]*\)|!?\[|[*`\]]|\b_+|_+\b|\s(?:#+|\{#.*\})\s
 function tidy(source) {
   let text = source.startsWith('\uFEFF') ? source.slice(1) : source;
   if (text.includes('\r')) text = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  // A British Mac types # with the Option key, which also makes the next space a no-break one.
+  text = text.replaceAll('#\u00A0', '# ');
   if (text.includes(';base64,')) text = text.replace(EMBEDDED_PICTURE, 'picture');
   return (text.startsWith('---') ? text.replace(FRONT_MATTER, '') : text).trim();
 }

@@ -21,6 +21,7 @@ test.each([
   ['a byte order mark', `\uFEFF${BOOK}`],
   ['Windows line ends', BOOK.replaceAll('\n', '\r\n')],
   ['old Mac line ends', BOOK.replaceAll('\n', '\r')],
+  ['no-break spaces after its hashes', BOOK.replaceAll('# ', '#\u00A0')],
   ['empty lines round it', `\n\n${BOOK}\n\n`],
   ['front matter', `---\ntitle: The Guide\ntags:\n- lodge\n---\n${BOOK}`],
 ])('a book saved with %s reads the same', (saved, text) => {

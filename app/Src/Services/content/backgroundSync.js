@@ -10,4 +10,6 @@ defineBackgroundTask(async () => {
   await saveState();
 });
 
-if (!channel) scheduleBackgroundTask();
+// A push, too, may start the app with no screens, and the channel needs its handler by then.
+if (channel) startApp();
+else scheduleBackgroundTask();

@@ -7,6 +7,9 @@ import { idParams } from '#server/schemas';
 async function withBody({ raw, headers }, work) {
   try {
     refusePastLimit(Number(headers['content-length']));
+    if (headers['content-type']?.startsWith('multipart/')) {
+      throw new Problem('unsupported-type', { detail: 'Send the file itself, not a form.' });
+    }
     return await work(raw);
   } catch (error) {
     if (error === raw.errored) throw new Problem('bad-request', { detail: 'The upload was cut.' });

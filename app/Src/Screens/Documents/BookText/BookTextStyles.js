@@ -13,6 +13,8 @@ export default function bookStyles({ colors, tones, fonts, space, radius }, font
   const body = { ...face(fonts.regular, fontSize, 1.65), color: colors.text };
   const code = { backgroundColor: colors.tint, borderWidth: 0, borderRadius: radius.control };
   const marker = { marginLeft: 0, marginRight: space.sm, minWidth: fontSize * fontScale };
+  // Cells too narrow for a word go onto a line of their own.
+  const cell = { minWidth: 6 * fontSize * fontScale };
 
   return {
     body: { ...body, gap: space.lg },
@@ -25,6 +27,7 @@ export default function bookStyles({ colors, tones, fonts, space, radius }, font
     heading6: heading(0),
     paragraph: { marginTop: 0, marginBottom: 0 },
     strong: { fontFamily: fonts.semibold, fontWeight: undefined },
+    em: { fontFamily: fonts.italic, fontStyle: undefined },
     hr: { backgroundColor: colors.border },
     blockquote: {
       gap: space.md,
@@ -42,8 +45,9 @@ export default function bookStyles({ colors, tones, fonts, space, radius }, font
     code_block: code,
     fence: code,
     table: { borderWidth: 0 },
-    tr: { borderColor: colors.border },
-    th: { fontFamily: fonts.semibold },
+    tr: { flexWrap: 'wrap', borderColor: colors.border },
+    th: { ...cell, fontFamily: fonts.semibold },
+    td: cell,
     pictureNote: { ...body, color: colors.textSecondary },
   };
 }

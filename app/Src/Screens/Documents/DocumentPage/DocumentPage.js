@@ -25,6 +25,7 @@ function OpenCopy({ header, copy, note }) {
             tone="error"
             title="This will not open"
             message={fault}
+            action={{ title: 'Go back', onPress: header.onBack }}
           />
         ) : (
           <Spinner fill caption="Opening…" />
@@ -39,7 +40,9 @@ function OpenCopy({ header, copy, note }) {
 
 function UpdateNote({ download: { percent } }) {
   const message =
-    percent === undefined ? 'This is not the latest version.' : `Updating, ${percent}%`;
+    percent === undefined
+      ? 'This is not the latest version.'
+      : `Getting a newer version, ${percent}%`;
   return <Banner quiet tone="warning" message={message} />;
 }
 

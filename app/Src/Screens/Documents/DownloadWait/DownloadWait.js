@@ -21,7 +21,7 @@ export default function DownloadWait({ download: { percent = 0, failure, start }
     <Message
       icon="cloud-download-outline"
       title={`Downloading ${percent}%`}
-      message="After this it opens with no signal."
+      message="Once it is here, it opens without a signal."
     >
       <ProgressBar value={percent / 100} label="Downloading" />
     </Message>

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { View } from 'react-native';
 import { Page } from '../../../Components';
 import PdfView from '../../../Device/PdfView';
 import useLastPage from '../../../Hooks/content/useLastPage';
@@ -12,7 +13,7 @@ export default function PdfPages({ header, note, itemId, uri, onFailure }) {
   const [page, keepPage] = useLastPage(itemId, outline?.pageCount);
   return (
     <Page {...header} scroll={false}>
-      {note}
+      {note && <View style={styles.note}>{note}</View>}
       <PdfView
         ref={view}
         uri={uri}
@@ -22,7 +23,7 @@ export default function PdfPages({ header, note, itemId, uri, onFailure }) {
         onFailure={onFailure}
         style={styles.view}
       />
-      {outline && (
+      {outline?.pageCount > 1 && (
         <PageBar {...outline} page={page} onTurn={(number) => view.current.turnTo(number)} />
       )}
     </Page>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { FILE_CATEGORY_NAMES } from '#protocol/content';
+import { FILE_CATEGORY_NAMES, MEGABYTE } from '#protocol/content';
 import { FilterPills, List } from '../../../Components';
 import { sizeInWords } from '../../../Helpers/sizeInWords';
 import useLodgeList from '../../../Hooks/content/useLodgeList';
@@ -21,7 +21,7 @@ function FileRow({ file }) {
   const facts = [
     FILE_CATEGORY_NAMES[file.category],
     times.date(file.publishedAt),
-    sizeInWords(file.sizeBytes),
+    ...(file.sizeBytes > MEGABYTE ? [sizeInWords(file.sizeBytes)] : []),
   ];
   return (
     <DocumentRow
