@@ -4,9 +4,9 @@ import lookFor from './lookFor';
 
 const LookContext = createContext(null);
 
-export function LookProvider({ primaryColor, accentColor, dark, children }) {
+export function LookProvider({ primaryColor, accentColor, children }) {
   const scheme = useColorScheme();
-  const look = lookFor({ primaryColor, accentColor, dark: dark ?? scheme === 'dark' });
+  const look = lookFor({ primaryColor, accentColor, dark: scheme === 'dark' });
   return <LookContext value={look}>{children}</LookContext>;
 }
 

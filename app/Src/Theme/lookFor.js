@@ -1,13 +1,14 @@
 import { DAY, GOLD, NAVY, NIGHT, PAPER, SIGNALS } from './colours';
 import measures from './measures';
-import { blockOf, tintOf, toneOf } from './shades';
+import { blockOf, isColourless, tintOf, toneOf } from './shades';
 
 const looks = new Map();
 
 function deriveLook(primary, accent, dark) {
   const surfaces = dark ? NIGHT : DAY;
   const { page, card, tint } = surfaces;
-  const sources = Object.entries({ primary, accent, ...SIGNALS });
+  const orInk = (colour) => (isColourless(colour) ? surfaces.text : colour);
+  const sources = Object.entries({ primary: orInk(primary), accent: orInk(accent), ...SIGNALS });
   const grounds = [page, card, tint, ...sources.map(([, colour]) => tintOf(colour, dark))];
   const tones = Object.fromEntries(
     sources.map(([name, colour]) => [name, toneOf(colour, { dark, card, grounds })]),
@@ -16,7 +17,6 @@ function deriveLook(primary, accent, dark) {
     ...surfaces,
     ...blockOf(primary),
     accent: tones.accent.fill,
-    onAccent: tones.accent.onFill,
     paper: PAPER,
   };
   return { ...measures, dark, colors, tones };

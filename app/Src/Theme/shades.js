@@ -5,8 +5,8 @@ import { INK, PAPER } from './colours';
 extend([a11yPlugin]);
 
 const TEXT_CONTRAST = 4.5;
-const SHAPE_CONTRAST = 3;
-const FAINTEST_FILL = 1.3;
+const LEAST_BY_DAY = { text: TEXT_CONTRAST, fill: 1.4 };
+const LEAST_BY_NIGHT = { text: 5.5, fill: 3 };
 const FAINTEST_TINT = 1.15;
 
 const contrast = (one, other) => colord(one).contrast(other);
@@ -28,20 +28,30 @@ function filledWith(colour) {
   return { fill: shadeAgainst(colour, [onFill], { lighter: onFill === INK }), onFill };
 }
 
+function chromaOf(colour) {
+  const { s, v } = colord(colour).toHsv();
+  return (s * v) / 100;
+}
+
+/** White, black or grey: its readable shade would be a mid-grey, which looks disabled. */
+export const isColourless = (colour) => chromaOf(colour) < 8;
+
+/** A deep colour gets a quiet tint, so that a burgundy lodge's is not taken for an error's. */
 export function tintOf(colour, dark) {
-  const { h, s } = colord(colour).toHsl();
-  if (dark) return colord({ h, s: Math.min(s, 34), l: 17 }).toHex();
-  return shadeAgainst({ h, s: Math.min(s, 58), l: 95 }, [PAPER], { ratio: FAINTEST_TINT });
+  const h = colord(colour).hue();
+  const s = Math.min(chromaOf(colour), dark ? 34 : 66);
+  if (dark) return colord({ h, s, l: 17 }).toHex();
+  return shadeAgainst({ h, s, l: 95 }, [PAPER], { ratio: FAINTEST_TINT });
 }
 
 /** What buttons, pills and banners need of one colour. `grounds` are all that text may lie on. */
 export function toneOf(colour, { dark, card, grounds }) {
-  const text = shadeAgainst(colour, grounds, { lighter: dark, ratio: dark ? 5.5 : TEXT_CONTRAST });
-  const dayFill = contrast(colour, card) < FAINTEST_FILL ? text : colour;
-  const fill = dark
-    ? shadeAgainst(colour, [card], { lighter: true, ratio: SHAPE_CONTRAST })
-    : dayFill;
-  return { ...filledWith(fill), tint: tintOf(colour, dark), text };
+  const least = dark ? LEAST_BY_NIGHT : LEAST_BY_DAY;
+  return {
+    ...filledWith(shadeAgainst(colour, [card], { lighter: dark, ratio: least.fill })),
+    tint: tintOf(colour, dark),
+    text: shadeAgainst(colour, grounds, { lighter: dark, ratio: least.text }),
+  };
 }
 
 /** A large block keeps the lodge's true colour, even white, and fades to a deeper one. */

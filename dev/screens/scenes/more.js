@@ -120,7 +120,9 @@ export default {
     await confirmWithPassword(phone, member.password, 'Replace them');
     await phone.see('shown only now');
     await shot('recovery-codes-new');
-    await phone.press('I have saved them');
+    await phone.press('Back');
+    await shot('recovery-codes-unsaved');
+    await phone.press('Leave anyway');
 
     await phone.press(/^How you get codes/);
     await shot('factor');

@@ -1,7 +1,7 @@
 import { SIGN_OUT_REASONS } from '#protocol/signing';
 import { atHomeOf, gone, press, see, signIn, type, unlock } from '#test/app/support/journeys';
 import { server } from '#test/app/support/server';
-import { newMember, openSecurity } from './support';
+import { newMember, openSecurity, pullToRefresh } from './support';
 
 const NEW_PASSWORD = 'a crème brûlée 🍮 after lodge';
 const WRONG = 'That is not your current password.';
@@ -22,18 +22,22 @@ async function atTheForm() {
 }
 
 test('acceptance 10: a password change on one phone leads the other to sign-in', async () => {
-  const { lodge, member, phone, openPhone } = await atTheForm();
+  const { lodge, member, openPhone } = await newMember();
   const other = await openPhone();
+  await atHomeOf(other, lodge);
+  const phone = await openPhone();
+  await openSecurity(phone, 'Change password');
 
   await typePasswords(phone, member.password);
   await press(phone, 'Change password');
   await see(phone, '1 other device was signed out.');
 
-  await openSecurity(other, 'My devices');
+  pullToRefresh(other);
   await see(other, SIGN_OUT_REASONS['password-changed']);
   expect(other.screen.getByLabelText('Username or e-mail')).toHaveDisplayValue(member.username);
   expect(await phone.sync(lodge.lodgeId)).toBeNull();
 
+  await other.relaunch();
   await signIn(other, { ...member, password: NEW_PASSWORD });
   await atHomeOf(other, lodge);
 });

@@ -1,10 +1,9 @@
 import { fireEvent } from '@testing-library/react-native/pure';
-import { RefreshControl } from 'react-native';
 import { MINUTE } from '#protocol/time';
 import { enterCode, gone, openTab, press, see } from '#test/app/support/journeys';
 import { server } from '#test/app/support/server';
 import { until } from '#test/app/support/until';
-import { confirmWithPassword, newMember, openSecurity } from './support';
+import { confirmWithPassword, newMember, openSecurity, pullToRefresh } from './support';
 
 async function accessAfterSync(phone, { lodgeId }) {
   await phone.sync(lodgeId);
@@ -51,7 +50,7 @@ describe('My devices', () => {
 
     expect(await accessAfterSync(spare, lodge)).toBe('revoked');
     await until(() => {
-      fireEvent(phone.screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+      pullToRefresh(phone);
       phone.screen.getByText('Removed and erased');
     });
 
@@ -81,6 +80,8 @@ describe('codes', () => {
 
     const code = (await see(phone, /^\w{4}-\w{4}-\w{4}$/)).props.children;
     expect(member.recoveryCodes).not.toContain(code);
+    await press(phone, 'Back');
+    await press(phone, 'Show them again');
     await press(phone, 'I have saved them');
     await gone(phone, code);
     expect(phone.holds(code)).toEqual([]);

@@ -1,3 +1,4 @@
+import { RefreshControl } from 'react-native';
 import { openTab, press, type } from '#test/app/support/journeys';
 import { newPhone } from '#test/app/support/phone';
 import { server } from '#test/app/support/server';
@@ -23,4 +24,9 @@ export async function openSecurity(phone, row) {
 export async function confirmWithPassword(phone, password, answer) {
   await type(phone, 'Your password', password);
   await press(phone, answer);
+}
+
+// `fireEvent` reaches only the phone that was drawn last, and this has to reach either.
+export function pullToRefresh(phone) {
+  phone.screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh();
 }

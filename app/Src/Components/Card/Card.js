@@ -3,7 +3,7 @@ import { useLook } from '../../Theme';
 import Touchable from '../Touchable/Touchable';
 import useStyles from './CardStyles';
 
-export default function Card({ onPress, label, padded = true, tone, style, children }) {
+export default function Card({ onPress, padded = true, tone, style, children }) {
   const { tones } = useLook();
   const styles = useStyles();
   const surface = [
@@ -14,7 +14,7 @@ export default function Card({ onPress, label, padded = true, tone, style, child
   ];
   if (!onPress) return <View style={surface}>{children}</View>;
   return (
-    <Touchable onPress={onPress} label={label} style={surface}>
+    <Touchable onPress={onPress} style={surface}>
       {children}
     </Touchable>
   );

@@ -17,15 +17,7 @@ const draw = (boxes, code) => boxes?.setValue(`${code}\n`, code.length === CODE_
  * Six boxes that act as one field. The library's own key handling keeps only the first digit of a
  * pasted or autofilled code, so the code is kept here and the library draws it.
  */
-export default function CodeField({
-  label = 'Code',
-  onChange,
-  onComplete,
-  error,
-  disabled,
-  autoFocus,
-  ref,
-}) {
+export default function CodeField({ onComplete, error, autoFocus, ref }) {
   const { dark, colors, tones, growth } = useLook();
   const styles = useStyles();
   const [shaking, shake] = useShake();
@@ -36,12 +28,10 @@ export default function CodeField({
     if (next === code.current) return;
     code.current = next;
     draw(boxes.current, next);
-    onChange?.(next);
     if (next.length === CODE_LENGTH) onComplete?.(next);
   };
 
   useImperativeHandle(ref, () => ({
-    clear: () => change(''),
     reject() {
       feelRefusal();
       shake();
@@ -50,8 +40,8 @@ export default function CodeField({
   }));
 
   useEffect(() => {
-    if (autoFocus && !disabled) draw(boxes.current, code.current);
-  }, [autoFocus, disabled]);
+    if (autoFocus) draw(boxes.current, code.current);
+  }, [autoFocus]);
 
   return (
     <View style={styles.field}>
@@ -59,22 +49,21 @@ export default function CodeField({
         <OtpBoxes
           ref={boxes}
           inputCount={CODE_LENGTH}
-          aria-label={label}
+          aria-label="Code"
           autoComplete="one-time-code"
           keyboardType="number-pad"
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxLength={undefined}
           maxFontSizeMultiplier={growth.title}
-          disabled={disabled}
           onFocus={() => draw(boxes.current, code.current)}
           onChangeText={(text) => change(codeAfter(code.current, text))}
           onKeyPress={({ nativeEvent }) => {
             if (nativeEvent.key === 'Backspace') change(code.current.slice(0, -1));
           }}
-          tintColor={disabled ? colors.outline : tones.primary.text}
+          tintColor={tones.primary.text}
           offTintColor={error ? tones.error.text : colors.outline}
           containerStyle={styles.boxes}
-          textInputStyle={[styles.box, disabled && styles.disabled]}
+          textInputStyle={styles.box}
         />
       </Animated.View>
       <FieldError message={error} />

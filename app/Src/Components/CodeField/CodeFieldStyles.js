@@ -11,8 +11,8 @@ export default makeStyles(({ colors, type, fonts, space, radius }) => ({
     minHeight: 56,
     margin: 0,
     padding: 0,
-    borderWidth: 1.5,
-    borderBottomWidth: 1.5,
+    borderWidth: 2,
+    borderBottomWidth: 2,
     borderRadius: radius.control,
     backgroundColor: colors.card,
     color: colors.text,
@@ -20,5 +20,4 @@ export default makeStyles(({ colors, type, fonts, space, radius }) => ({
     fontSize: type.title.fontSize,
     fontWeight: 'normal',
   },
-  disabled: { backgroundColor: colors.tint },
 }));

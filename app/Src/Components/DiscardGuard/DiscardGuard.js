@@ -3,7 +3,7 @@ import { useState } from 'react';
 import ConfirmDialog from '../ConfirmDialog/ConfirmDialog';
 
 /** Asks before the screen is left, by any route, while `when` holds. */
-export default function DiscardGuard({ when }) {
+export default function DiscardGuard({ when, ...wording }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
@@ -21,6 +21,7 @@ export default function DiscardGuard({ when }) {
       message="It has not been saved."
       confirmTitle="Discard"
       cancelTitle="Keep editing"
+      {...wording}
       onConfirm={discard}
       onCancel={() => setLeaving(null)}
     />

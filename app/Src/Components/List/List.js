@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLook } from '../../Theme';
+import { useLargeText, useLook } from '../../Theme';
 import Message from '../Message/Message';
 import usePullToRefresh from '../Page/usePullToRefresh';
 import Spinner from '../Spinner/Spinner';
@@ -41,6 +41,7 @@ export default function List({
 }) {
   const { space } = useLook();
   const styles = useStyles();
+  const largeText = useLargeText();
   const { bottom } = useSafeAreaInsets();
   return (
     <FlashList
@@ -56,7 +57,9 @@ export default function List({
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={
-        <NoRows loading={loading} error={error} empty={empty} onRetry={onRefresh} />
+        <View style={!header && !largeText && styles.lowered}>
+          <NoRows loading={loading} error={error} empty={empty} onRetry={onRefresh} />
+        </View>
       }
       {...rest}
     />

@@ -1,10 +1,10 @@
 import { makeStyles } from '../../Theme';
 
-export default makeStyles(({ colors, tones, space }) => {
+export default makeStyles(({ dark, colors, tones, space }) => {
   const column = { width: '100%', maxWidth: 640, alignSelf: 'center', padding: space.gutter };
   return {
     page: { flex: 1, backgroundColor: colors.page },
-    tinted: { backgroundColor: tones.primary.tint },
+    tinted: { backgroundColor: dark ? colors.page : tones.primary.tint },
     bare: { flex: 1 },
     scrolled: { flexGrow: 1 },
     content: { ...column, flexGrow: 1, gap: space.lg },

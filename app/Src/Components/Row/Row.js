@@ -29,12 +29,12 @@ function RowContent({ title, subtitle, icon, leading, trailing, tone, children }
   );
 }
 
-export default function Row({ onPress, label, chevron = true, selected, disabled, ...content }) {
+export default function Row({ onPress, label, chevron = true, disabled, ...content }) {
   const styles = useStyles();
-  const row = [styles.row, selected && styles.selected];
+  const largeText = useLargeText();
   if (!onPress) {
     return (
-      <View style={row}>
+      <View style={styles.row}>
         <RowContent {...content} />
       </View>
     );
@@ -44,10 +44,10 @@ export default function Row({ onPress, label, chevron = true, selected, disabled
       onPress={onPress}
       label={label}
       disabled={disabled}
-      style={[row, disabled && styles.disabled]}
+      style={[styles.row, disabled && styles.disabled]}
     >
       <RowContent {...content} />
-      {chevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
+      {chevron && !largeText && <Icon name="chevron-forward" size={18} tone="secondary" />}
     </Touchable>
   );
 }

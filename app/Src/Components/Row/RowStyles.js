@@ -1,6 +1,6 @@
 import { makeStyles } from '../../Theme';
 
-export default makeStyles(({ tones, space }) => ({
+export default makeStyles(({ space }) => ({
   row: {
     minHeight: 56,
     flexDirection: 'row',
@@ -9,7 +9,6 @@ export default makeStyles(({ tones, space }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  selected: { backgroundColor: tones.primary.tint },
   disabled: { opacity: 0.55 },
   inLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   stacked: { flex: 1, alignItems: 'flex-start', gap: space.sm },

@@ -11,6 +11,7 @@ export default function Text({ variant = 'body', tone, align, bold, heading, sty
       role={heading ? 'heading' : undefined}
       maxFontSizeMultiplier={look.growth[variant]}
       style={[
+        styles.text,
         styles[variant],
         bold && styles.bold,
         { color: inkOf(look, tone), textAlign: align },

@@ -1,3 +1,7 @@
 import { makeStyles } from '../../Theme';
 
-export default makeStyles(({ type, fonts }) => ({ ...type, bold: { fontFamily: fonts.semibold } }));
+export default makeStyles(({ type, fonts }) => ({
+  ...type,
+  text: { minWidth: 0, maxWidth: '100%' },
+  bold: { fontFamily: fonts.semibold },
+}));

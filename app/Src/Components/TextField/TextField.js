@@ -72,7 +72,7 @@ export default function TextField({
           keyboardAppearance={dark ? 'dark' : 'light'}
           placeholderTextColor={colors.textSecondary}
           cursorColor={tones.primary.text}
-          maxFontSizeMultiplier={large ? growth.display : growth.body}
+          maxFontSizeMultiplier={large || input.readOnly ? growth.headline : growth.body}
           style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
           {...autofillHints[autofill]}
           {...input}

@@ -11,5 +11,5 @@ export default function useNewRecoveryCodes() {
     setCodes(recoveryCodes);
   }
 
-  return { codes, renew };
+  return { codes, renew, forget: () => setCodes(null) };
 }

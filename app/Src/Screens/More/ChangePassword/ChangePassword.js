@@ -16,7 +16,7 @@ export default function ChangePassword({ navigation }) {
   }
 
   return (
-    <Page title="Change password" onBack={navigation.goBack}>
+    <Page key={String(changed)} title="Change password" onBack={navigation.goBack}>
       {changed ? (
         <Message
           icon="shield-checkmark-outline"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Message, Page } from '../../../Components';
+import { DiscardGuard, Message, Page } from '../../../Components';
 import { counted } from '../../../Helpers/counted';
 import useMember from '../../../Hooks/more/useMember';
 import useNewRecoveryCodes from '../../../Hooks/more/useNewRecoveryCodes';
@@ -10,15 +10,15 @@ import PasswordDialog from '../Parts/PasswordDialog/PasswordDialog';
 export default function NewRecoveryCodes({ navigation }) {
   const lodge = useCurrentLodge();
   const member = useMember();
-  const { codes, renew } = useNewRecoveryCodes();
+  const { codes, renew, forget } = useNewRecoveryCodes();
   const [asking, setAsking] = useState(false);
   return (
-    <Page title="Recovery codes" onBack={navigation.goBack}>
+    <Page key={codes ? 'new' : 'left'} title="Recovery codes" onBack={navigation.goBack}>
       {codes ? (
-        <RecoveryCodes codes={codes} lodgeName={lodge.name} onDone={navigation.goBack} />
+        <RecoveryCodes codes={codes} lodgeName={lodge.name} onDone={forget} />
       ) : (
         <Message
-          icon="help-buoy-outline"
+          icon="document-lock-outline"
           title={
             member
               ? `You have ${counted(member.recoveryCodesLeft, 'code')} left`
@@ -37,6 +37,13 @@ export default function NewRecoveryCodes({ navigation }) {
           onClose={() => setAsking(false)}
         />
       )}
+      <DiscardGuard
+        when={Boolean(codes)}
+        title="Have you saved your codes?"
+        message="They will not be shown again, and your old ones no longer work."
+        confirmTitle="Leave anyway"
+        cancelTitle="Show them again"
+      />
     </Page>
   );
 }

@@ -8,7 +8,7 @@ const ICONS = [
   [/signed-out/, 'log-out-outline'],
   [/device/, 'phone-portrait-outline'],
   [/second-factor/, 'keypad-outline'],
-  [/recovery/, 'help-buoy-outline'],
+  [/recovery/, 'document-lock-outline'],
 ];
 const iconOf = (kind) => ICONS.find(([pattern]) => pattern.test(kind))?.[1] ?? 'key-outline';
 

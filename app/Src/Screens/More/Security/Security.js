@@ -22,7 +22,7 @@ export default function Security({ navigation }) {
             onPress={open('SecondFactor')}
           />
           <Row
-            icon="help-buoy-outline"
+            icon="document-lock-outline"
             title="Recovery codes"
             subtitle={member && `${member.recoveryCodesLeft} left`}
             onPress={open('NewRecoveryCodes')}
