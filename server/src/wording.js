@@ -11,14 +11,15 @@ function timeWording(timeZone) {
     const style = new Intl.DateTimeFormat('en-GB', {
       timeZone,
       day: 'numeric',
+      month: 'short',
       year: 'numeric',
       ...options,
     });
     return (instant) => style.format(new Date(instant));
   };
   return {
-    date: styled({ month: 'long' }),
-    dateTime: styled({ month: 'short', weekday: 'short', hour: '2-digit', minute: '2-digit' }),
+    date: styled(),
+    dateTime: styled({ weekday: 'short', hour: '2-digit', minute: '2-digit' }),
   };
 }
 

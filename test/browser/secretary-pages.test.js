@@ -37,7 +37,7 @@ test('a first sign-in, and a lodge with nothing in it yet', async () => {
     factor: null,
     email: 'ap@example.org',
   });
-  const { press, submit, check, enterPassword, scanAuthenticator } = await openDesk(
+  const { page, press, submit, check, enterPassword, scanAuthenticator } = await openDesk(
     browser,
     server.url,
   );
@@ -68,6 +68,12 @@ test('a first sign-in, and a lodge with nothing in it yet', async () => {
     await press(section);
     await check(`empty-${section}`, words);
   }
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByRole('button', { name: 'Menu' }).click();
+  await check('menu', 'Signed in as Arthur Penrose');
+  await press('Sign out');
+  await check('signed-out', 'You are signed out.');
 });
 
 test('the roll, invitations, a member and his devices', async () => {

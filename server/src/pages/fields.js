@@ -1,10 +1,21 @@
-export const DEGREE_HINT = '1 Entered Apprentice, 2 Fellow Craft, 3 Master Mason, or higher.';
+import { degreeName } from '#protocol/degrees';
+import { degree } from '#server/schemas';
+import { audience } from '#server/wording';
+
+const degreesAs = (inWords) =>
+  Array.from({ length: degree.maximum }, (_, index) => [String(index + 1), inWords(index + 1)]);
+
+export const degreeField = {
+  name: 'degree',
+  label: 'Degree',
+  options: degreesAs(degreeName),
+  half: true,
+};
 
 export const minDegreeField = {
   name: 'minDegree',
-  label: 'Lowest degree',
-  type: 'number',
-  hint: `Nobody below it sees this. ${DEGREE_HINT}`,
+  label: 'Who may see it',
+  options: degreesAs(audience),
   half: true,
 };
 

@@ -57,7 +57,9 @@ export const SIGN_IN_FORMS = {
         ...authenticator,
         qrCode: await qrCodeOf(authenticator.uri),
       },
-      fields: [{ name: 'code', label: 'Code', autocomplete: 'one-time-code' }],
+      fields: [
+        { name: 'code', label: 'Code', autocomplete: 'one-time-code', autofocus: !authenticator },
+      ],
       otherWays: [
         sentTo && { label: 'Send a new code', href: '/admin/sign-in/resend' },
         !enrolling && { label: 'Use a recovery code', href: '/admin/sign-in/recovery' },

@@ -107,3 +107,48 @@ input[autocomplete='one-time-code'] {
   gap: 12px;
   max-width: 32rem;
 }
+
+.button {
+  align-items: center;
+  background: var(--card);
+  border: 1.5px solid var(--navy);
+  border-radius: 12px;
+  color: var(--navy);
+  cursor: pointer;
+  display: inline-flex;
+  font: inherit;
+  font-weight: 600;
+  justify-content: center;
+  min-height: 48px;
+  padding: 8px 20px;
+  text-decoration: none;
+}
+
+.button:hover {
+  background: var(--navy-pale);
+}
+
+.button:active {
+  scale: 0.98;
+}
+
+.button.main {
+  background: var(--gold);
+  border-color: var(--gold);
+  color: var(--navy-dark);
+}
+
+.button.main:hover {
+  background: var(--gold-light);
+}
+
+.button.danger {
+  background: var(--bad-pale);
+  border-color: var(--bad);
+  color: var(--bad);
+}
+
+[aria-busy='true'] button {
+  cursor: progress;
+  opacity: 0.6;
+}

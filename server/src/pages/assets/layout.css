@@ -42,6 +42,7 @@
   background: none;
   border-color: var(--navy-pale);
   color: inherit;
+  padding-inline: 12px;
 }
 
 .skip:not(:focus),
@@ -68,8 +69,17 @@
 }
 
 .sections {
-  display: grid;
-  gap: 4px;
+  border: 0;
+}
+
+.sections a {
+  display: block;
+}
+
+.sections small {
+  border-top: 1px solid var(--border);
+  margin-block: 8px;
+  padding-top: 12px;
 }
 
 .sections a,
@@ -130,24 +140,42 @@ main,
   padding-block: 12px;
 }
 
-@media screen and (max-width: 56rem) {
+/* In a wide window the menu always stands beside the page. */
+@media screen and (width > 64rem) {
+  .sections {
+    background: none;
+    display: block;
+    overflow: visible;
+    padding: 0;
+    position: static;
+    width: auto;
+  }
+
+  .masthead .button {
+    display: none;
+  }
+}
+
+@media screen and (width <= 64rem) {
   .frame {
-    gap: 24px;
     grid-template-columns: minmax(0, 1fr);
-    padding-top: 16px;
+    padding-top: 20px;
+  }
+
+  .masthead small {
+    display: none;
   }
 
   .sections {
-    border-bottom: 1px solid var(--border);
-    display: flex;
-    flex-wrap: wrap;
-    gap: 0;
-    padding-bottom: 12px;
+    border-radius: 20px;
+    inset: 12px 12px auto auto;
+    max-height: calc(100dvh - 24px);
+    padding: 12px;
+    width: 15rem;
   }
 
-  .sections a {
-    font-size: 0.875rem;
-    padding-inline: 10px;
+  .sections::backdrop {
+    background: rgb(0 0 0 / 40%);
   }
 }
 

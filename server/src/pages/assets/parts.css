@@ -3,7 +3,11 @@
   border: 1px solid var(--border);
   border-radius: 16px;
   box-shadow: var(--shadow);
-  padding: 24px;
+  padding: clamp(16px, 4vw, 24px);
+}
+
+.card.stack:not(.empty) {
+  gap: 20px;
 }
 
 .narrow {
@@ -12,51 +16,6 @@
 
 .prose {
   white-space: pre-line;
-}
-
-.button {
-  align-items: center;
-  background: var(--card);
-  border: 1.5px solid var(--navy);
-  border-radius: 12px;
-  color: var(--navy);
-  cursor: pointer;
-  display: inline-flex;
-  font: inherit;
-  font-weight: 600;
-  justify-content: center;
-  min-height: 48px;
-  padding: 8px 20px;
-  text-decoration: none;
-}
-
-.button:hover {
-  background: var(--navy-pale);
-}
-
-.button:active {
-  scale: 0.98;
-}
-
-.button.main {
-  background: var(--gold);
-  border-color: var(--gold);
-  color: var(--navy-dark);
-}
-
-.button.main:hover {
-  background: var(--gold-light);
-}
-
-.button.danger {
-  background: var(--bad-pale);
-  border-color: var(--bad);
-  color: var(--bad);
-}
-
-[aria-busy='true'] button {
-  cursor: progress;
-  opacity: 0.6;
 }
 
 .pill,
@@ -71,6 +30,7 @@
   font-size: 0.875rem;
   font-weight: 600;
   padding: 2px 12px;
+  white-space: nowrap;
 }
 
 .banner {
@@ -114,7 +74,7 @@
 .totals {
   display: grid;
   gap: 16px 24px;
-  grid-template-columns: repeat(auto-fill, minmax(min(14rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(12.5rem, 100%), 1fr));
 }
 
 dt {
@@ -124,13 +84,14 @@ dt {
 
 .totals {
   gap: 12px;
-  grid-template-columns: repeat(auto-fit, minmax(6.5rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(5.25rem, 1fr));
 }
 
 .totals div {
   background: var(--navy-pale);
   border-radius: 16px;
-  padding: 12px 16px;
+  padding: 12px 0;
+  text-align: center;
 }
 
 .totals dd {

@@ -1,5 +1,5 @@
 .table {
-  overflow: hidden;
+  overflow-x: auto;
   padding: 0;
 }
 
@@ -15,7 +15,7 @@ table {
 
 th,
 td {
-  max-width: 22rem;
+  max-width: 18rem;
   padding: 12px 16px;
   text-align: left;
 }
@@ -43,12 +43,12 @@ tbody tr.under {
 .links {
   padding-block: 0;
   text-align: right;
+  white-space: nowrap;
 }
 
 .links a {
   display: inline-block;
-  padding: 12px 0 12px 16px;
-  white-space: nowrap;
+  padding: 12px 0 12px 12px;
 }
 
 .links .danger {
@@ -87,7 +87,7 @@ tbody tr.under {
     align-items: baseline;
     display: grid;
     gap: 8px;
-    grid-template-columns: 6rem minmax(0, 1fr);
+    grid-template-columns: 4.5rem minmax(0, 1fr);
   }
 
   td[data-label]::before {
@@ -108,12 +108,17 @@ tbody tr.under {
 }
 
 @media print {
+  .table small {
+    display: inline;
+  }
+
   .caption {
     margin-bottom: 4px;
   }
 
   .table {
     border-radius: 0;
+    overflow: visible;
   }
 
   tr {

@@ -1,5 +1,4 @@
-import { EVENT_TYPES } from '#protocol/events';
-import { minDegreeField } from '#server/pages/fields';
+import { eventFields } from '#server/pages/event-fields';
 import { addForm, addPage } from '#server/pages/forms';
 import { linkToEvent } from '#server/pages/links';
 import {
@@ -10,39 +9,22 @@ import {
 } from '#server/plugins/app/events/schemas';
 import { toWallTime } from '#server/plugins/app/events/wall-time';
 
-const time = { type: 'datetime-local', half: true };
+const TIMES = ['startAt', 'endAt', 'rsvpDeadline'];
 
-const eventFields = (files) => [
-  { name: 'title', label: 'Title', half: true },
-  { name: 'type', label: 'Type', options: Object.entries(EVENT_TYPES), half: true },
-  { name: 'startAt', label: 'Start', ...time, hint: 'In the lodge’s own time.' },
-  { name: 'endAt', label: 'End', ...time, optional: true, hint: 'If empty, three hours later.' },
-  { name: 'location', label: 'Place', optional: true, hint: 'An address that a map can find.' },
-  { name: 'description', label: 'Description', type: 'textarea', optional: true },
-  { name: 'dress', label: 'Dress', optional: true, half: true },
-  {
-    name: 'summonsFileId',
-    label: 'Summons',
-    options: [['', 'None'], ...files.map(({ id, title }) => [id, title])],
-    hint: 'One of the lodge’s published files.',
-    optional: true,
-    half: true,
-  },
-  { heading: 'Replies and dining' },
-  {
-    name: 'rsvpDeadline',
-    label: 'Reply deadline',
-    ...time,
-    optional: true,
-    hint: 'If empty, the start.',
-  },
-  { name: 'guestAllowance', label: 'Guests for each member', type: 'number', half: true },
-  minDegreeField,
-  { name: 'diningCost', label: 'Dining cost', optional: true, half: true },
-  { name: 'hasMeal', label: 'There is a meal: ask who is dining', type: 'checkbox' },
-];
+const dayOf = (wallTime) => wallTime.split('T')[0];
+
+/** Times left out of an edit move with the start. */
+function withoutTimesLeftBehind(input, shown) {
+  if (dayOf(input.startAt) === dayOf(shown.startAt)) return input;
+  return Object.fromEntries(Object.entries(input).filter(([name, value]) => value !== shown[name]));
+}
 
 export default async function eventPages(app) {
+  function wallTimesOf(event) {
+    const { timeZone } = app.lodges.byId(event.lodgeId);
+    return Object.fromEntries(TIMES.map((name) => [name, toWallTime(event[name], timeZone)]));
+  }
+
   const listing = { summary: 'List the events', query: eventQuery };
   addPage(app, '/admin/events', listing, ({ actor, query: { when = 'upcoming' } }, reply) =>
     reply.page('events', { when, events: app.events.list(actor, { when }) }),
@@ -73,22 +55,20 @@ export default async function eventPages(app) {
     schema: eventEdit,
     describe({ actor, params }) {
       const event = app.events.get(actor, params.id);
-      const { timeZone } = app.lodges.byId(actor.lodgeId);
-      const times = ['startAt', 'endAt', 'rsvpDeadline'].map((name) => [
-        name,
-        toWallTime(event[name], timeZone),
-      ]);
       return {
         title: 'Edit the event',
-        intro: 'Members see what has changed, and their replies are kept.',
+        intro:
+          'Members see what has changed, and their replies are kept. If you move the start to ' +
+          'another day, an end or deadline that you leave alone moves with it.',
         back: linkToEvent(event),
         fields: eventFields(app.files.list(actor)),
-        values: { ...event, ...Object.fromEntries(times) },
+        values: { ...event, ...wallTimesOf(event) },
         button: 'Save',
       };
     },
     async submit(input, { actor, params }) {
-      await app.events.edit(actor, params.id, input);
+      const shown = wallTimesOf(app.events.get(actor, params.id));
+      await app.events.edit(actor, params.id, withoutTimesLeftBehind(input, shown));
       return { outcome: 'The event is saved.' };
     },
   });

@@ -9,7 +9,7 @@ import { canBeMailed, standingOf } from '#server/plugins/app/invitations/standin
 import { choice, fields } from '#server/schemas';
 
 const INVITATIONS = { href: '/admin/invitations', label: 'Invitations' };
-const schema = fields({ by: choice(['print', 'email']) });
+const schema = fields({}, { by: choice(['print', 'email']) });
 
 function mailOutcome({ sent, failed, unreachable }) {
   const words = [
@@ -28,13 +28,12 @@ export default async function invitationPages(app) {
   function deliveryForm(actor, who) {
     const invitees = app.invitations.invitees(actor, who);
     const mailable = app.mail.available ? invitees.filter(canBeMailed).length : 0;
-    const options = [['print', `Print ${counted(invitees.length, 'slip')}`]];
-    if (mailable > 0) options.push(['email', `Send ${counted(mailable, 'e-mail')}`]);
-    return {
-      invitees,
-      fields: [{ name: 'by', label: 'On paper or by e-mail?', type: 'radio', options }],
-      values: { by: 'print' },
-    };
+    const options = [
+      ['print', `Print ${counted(invitees.length, 'slip')}`],
+      ['email', `Send ${counted(mailable, 'e-mail')}`],
+    ];
+    const by = { name: 'by', label: 'On paper or by e-mail?', type: 'radio', options };
+    return { invitees, fields: mailable > 0 ? [by] : [], values: { by: 'print' } };
   }
 
   async function invite(actor, who, { by }) {

@@ -1,4 +1,4 @@
-import { DEGREE_HINT } from '#server/pages/fields';
+import { degreeField } from '#server/pages/fields';
 import { addForm, addPage } from '#server/pages/forms';
 import { linkToMember } from '#server/pages/links';
 import { memberChanges, newMember } from '#server/plugins/app/members/schemas';
@@ -7,7 +7,7 @@ import { fields, text } from '#server/schemas';
 
 const MEMBER_FIELDS = [
   { name: 'displayName', label: 'Name', half: true },
-  { name: 'degree', label: 'Degree', type: 'number', hint: DEGREE_HINT, half: true },
+  degreeField,
   { name: 'email', label: 'E-mail', type: 'email', optional: true, half: true },
   { name: 'mobile', label: 'Mobile', type: 'tel', optional: true, half: true },
   {

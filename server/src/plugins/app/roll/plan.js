@@ -1,6 +1,7 @@
 import { Problem } from '#protocol/problem';
 import { memberChanges } from '../members/schemas.js';
-import { matchEntries, namesakeNotes } from './match.js';
+import { likenessNotes, possibleCopies, repeatedRows, takenUsernames } from './doubts.js';
+import { matchEntries } from './match.js';
 
 const LOWEST_DEGREE = 1;
 const UPDATED_FIELDS = { degree: 'degree', email: 'e-mail', mobile: 'mobile' };
@@ -50,7 +51,7 @@ function degreeNotes(newEntries) {
 export function planImport(app, actor, roll) {
   const members = app.members.list(actor);
   const { entries, faults } = tidyEntries(app, actor, roll.entries);
-  const { memberOf, faults: doubts } = matchEntries(entries, members);
+  const { memberOf, unlisted } = matchEntries(entries, members);
 
   const newEntries = entries.filter((entry) => !memberOf.has(entry));
   const updates = [...memberOf]
@@ -70,12 +71,18 @@ export function planImport(app, actor, roll) {
     updates,
     unchanged: memberOf.size - updates.length,
     unusedColumns: roll.unusedColumns,
-    faults: inRowOrder([...roll.faults, ...faults, ...doubts]),
+    faults: inRowOrder([
+      ...roll.faults,
+      ...faults,
+      ...repeatedRows(entries),
+      ...takenUsernames(memberOf),
+      ...possibleCopies(newEntries, unlisted),
+    ]),
     notes: inRowOrder([
       ...roll.notes,
       ...endedNotes,
       ...degreeNotes(newEntries),
-      ...namesakeNotes(newEntries, members),
+      ...likenessNotes(newEntries, members, unlisted),
     ]),
   };
 }
