@@ -1,4 +1,10 @@
-import { CryptoDigestAlgorithm, digest, getRandomValues, randomUUID } from 'expo-crypto';
+import {
+  CryptoDigestAlgorithm,
+  CryptoEncoding,
+  digestStringAsync,
+  getRandomValues,
+  randomUUID,
+} from 'expo-crypto';
 import { argon2, install } from 'react-native-quick-crypto';
 
 // Hermes has neither `crypto` nor `Buffer`, which the signing and decrypting libraries look for.
@@ -9,8 +15,8 @@ export const newId = () => randomUUID();
 // Not getRandomBytes, which turns to Math.random in a development build.
 export const randomBytes = (count) => getRandomValues(new Uint8Array(count));
 
-export const sha256 = async (bytes) =>
-  new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+export const sha256Base64 = (text) =>
+  digestStringAsync(CryptoDigestAlgorithm.SHA256, text, { encoding: CryptoEncoding.BASE64 });
 
 export const argon2id = (message, salt, { memoryKiB, passes, length }) =>
   new Promise((resolve, reject) => {

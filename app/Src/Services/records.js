@@ -1,6 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import { listFiles, readFile, writeFile } from '../Device/files';
-import { toBytes, toText } from '../Helpers/bytes';
+import { utf8Text } from '../Device/utf8';
+import { toBytes } from '../Helpers/bytes';
 import { PhoneProblem } from '../Helpers/failures';
 import { queryClient, recordKey } from '../Store/queryClient';
 import { newLodgeMutex } from './lodgeMutex';
@@ -56,7 +57,7 @@ export async function updateRecord(lodgeId, name, change) {
 async function unsealRecord(lodgeId, vaultKey, fileName) {
   const name = fileName.slice(FILE_PREFIX.length);
   const bytes = await unseal(vaultKey, labelOf(lodgeId, name), await readFile(lodgeId, fileName));
-  return bytes && [name, JSON.parse(toText(bytes))];
+  return bytes && [name, JSON.parse(utf8Text([bytes]))];
 }
 
 /** Every record as `[name, value]`. If one is damaged, the next sync fetches everything afresh. */

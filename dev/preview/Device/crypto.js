@@ -7,7 +7,8 @@ export const newId = () => crypto.randomUUID();
 
 export const randomBytes = (count) => crypto.getRandomValues(new Uint8Array(count));
 
-export const sha256 = async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+export const sha256Base64 = async (text) =>
+  Buffer.from(await crypto.subtle.digest('SHA-256', Buffer.from(text))).toString('base64');
 
 export const argon2id = (password, salt, { memoryKiB, passes, length }) =>
   argon2idInWasm({

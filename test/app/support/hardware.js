@@ -16,7 +16,7 @@ export const newHandset = ({
   clockOffset,
   appState: 'active',
   screenLocked: false,
-  network: { online: true, timeout: null },
+  network: { online: true, timeout: null, trustsCertificate: true },
   states: new Map(),
 });
 

@@ -19,3 +19,21 @@ export function placesHolding(places, text) {
       .map(([name]) => `${place}: ${name}`),
   );
 }
+
+/** A phone's storage as JSON, from which `restoreStorage` fills another. */
+export const copyStorage = ({ disk, keychain, asyncStorage }) => ({
+  folders: [...disk.folders],
+  files: Object.fromEntries([...disk.files].map(([name, data]) => [name, data.toString('base64')])),
+  keychain: Object.fromEntries(keychain),
+  asyncStorage: Object.fromEntries(asyncStorage),
+});
+
+export function restoreStorage(phone, { folders = [], files = {}, ...stores }) {
+  for (const folder of folders) phone.disk.folders.add(folder);
+  for (const [name, data] of Object.entries(files)) {
+    phone.disk.files.set(name, Buffer.from(data, 'base64'));
+  }
+  for (const [store, items] of Object.entries(stores)) {
+    for (const [name, item] of Object.entries(items)) phone[store].set(name, item);
+  }
+}

@@ -7,16 +7,14 @@ import {
   SIGNATURE_ALGORITHM,
   SIGNATURE_PARAMS,
 } from '#protocol/signing';
-import { sha256 } from '../../Device/crypto';
+import { sha256Base64 } from '../../Device/crypto';
 import { signWith } from '../../Device/keys';
-import { toBytes } from '../../Helpers/bytes';
 
 /** The axios interceptor that signs a request to RFC 9421 with this phone's key for the lodge. */
 export async function signRequest(request) {
   const { privateKey, licenceToken, sessionToken, nonce, signedAt } = request.signing;
-  const digest = await sha256(toBytes(request.data ?? ''));
   const headers = {
-    [DIGEST_HEADER]: contentDigest(Buffer.from(digest).toString('base64')),
+    [DIGEST_HEADER]: contentDigest(await sha256Base64(request.data ?? '')),
     ...(licenceToken && { [LICENCE_HEADER]: licenceToken }),
     ...(sessionToken && { authorization: `Bearer ${sessionToken}` }),
   };

@@ -6,6 +6,8 @@ import { endSession } from '../session/endSession';
 import { wipeRevokedLodge } from '../session/wipe';
 import { signedByLodge } from './lodgeKey';
 
+const WAY_BACK = 'Sign out of this lodge, then sign in again.';
+
 // A slow reply may be about a session or licence that has since been replaced.
 async function carryOut(membership, { kind, message }) {
   const { lodgeId, licenceId } = membership;
@@ -24,6 +26,8 @@ async function carryOut(membership, { kind, message }) {
  */
 export async function heedRefusal(membership, error) {
   const { kind, nonce, facts } = error;
+  if (kind === 'unknown-licence')
+    return new Problem(kind, { detail: `${error.message} ${WAY_BACK}` });
   if (!VERDICT_KINDS.includes(kind)) return error;
 
   const expected = { kind, nonce, licenceId: membership.licenceId };

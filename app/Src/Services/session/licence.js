@@ -17,13 +17,13 @@ import { lockLodge } from './lock';
 import { openLodge } from './openLodge';
 import { storeSession } from './storedSession';
 import { switchLodge } from './switchLodge';
-import { emptyMembership, wipeForAnotherMember } from './wipe';
+import { emptyMembership, wipeForNewKeys } from './wipe';
 
 // Stored before they are used, so that a retry after a lost reply or a kill gets the same licence.
 async function keysFor(lodgeId, memberId) {
   const held = { signing: await signingKeys.read(lodgeId), unwrap: await unwrapKeys.read(lodgeId) };
   if (held.signing?.memberId === memberId && held.unwrap) return held;
-  if (held.signing) await wipeForAnotherMember(lodgeId);
+  if (held.signing || membershipOf(lodgeId)?.licenceId) await wipeForNewKeys(lodgeId);
 
   const signing = { ...(await newSigningKeys()), memberId };
   const unwrap = await newUnwrapKeys();
@@ -87,6 +87,7 @@ export function admitMember({ lodge, username, memberId }, { licenceId, ...vault
       biometrics: false,
       suspended: false,
       idle: false,
+      wiping: null,
     }),
   );
   openLodge(lodgeId, vault);

@@ -7,7 +7,7 @@ import { heedRefusal } from '../client/verdicts';
 import { signingKeys } from '../keychain';
 import { membershipOf } from '../memberships';
 import { admitMember, obtainLicence } from './licence';
-import { amendFlow, currentAttempt, endSignIn, enterStep } from './signInFlow';
+import { amendFlow, currentAttempt, enterStep } from './signInFlow';
 
 export { beginSignIn, endSignIn } from './signInFlow';
 
@@ -21,7 +21,6 @@ function showStep(attempt, { resendAfter, ...step }) {
 async function noteRefusal(attempt, { kind, facts }) {
   if (facts?.next) showStep(attempt, facts.next);
   if (kind === 'wrong-code') amendFlow(attempt, { attemptsLeft: facts.attemptsLeft });
-  if (kind === 'revoked' && attempt === currentAttempt()) endSignIn();
   if (kind === 'challenge-over') enterStep(attempt, { step: 'credentials' });
   if (attempt.flow.step === 'credentials') attempt.password = null;
   if (kind === 'locked-out') {

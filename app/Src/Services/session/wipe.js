@@ -11,6 +11,7 @@ import { betweenRecordWrites } from '../records';
 import { dropUnusedBiometricKey } from './endSession';
 import { sendFarewells } from './farewells';
 import { lockLodge } from './lock';
+import { currentFlow, endSignIn } from './signInFlow';
 import { switchLodge } from './switchLodge';
 
 const inTurn = newLodgeMutex();
@@ -62,13 +63,15 @@ async function wipe(lodgeId, cause) {
   const status = isRevoked ? 'revoked' : 'signedOut';
   updateMembership(lodgeId, { wiping: cause, status, biometrics: false });
   lockLodge(lodgeId);
+  if (cause !== 'replaced' && currentFlow()?.lodge.lodgeId === lodgeId) endSignIn();
   await saveState();
   await finishWipe(lodgeId);
 }
 
 export const removeLodge = (lodgeId) => wipe(lodgeId, 'removed');
 
-export const wipeForAnotherMember = (lodgeId) => wipe(lodgeId, 'replaced');
+/** For when another member signs in, or the keys to what is stored are gone. */
+export const wipeForNewKeys = (lodgeId) => wipe(lodgeId, 'replaced');
 
 /** The lodge stays listed, empty, until the member has seen why. */
 export function wipeRevokedLodge(lodgeId) {

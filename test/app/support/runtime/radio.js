@@ -1,6 +1,11 @@
 import { Agent } from 'node:http';
 import axios, { AxiosError } from 'axios';
 
+const CERTIFICATE_FAULTS = {
+  ios: 'The certificate for this server is invalid.',
+  android: 'java.security.cert.CertPathValidatorException: Trust anchor not found.',
+};
+
 const sendOverHttp = axios.getAdapter('http');
 const httpAgent = new Agent({ keepAlive: false });
 
@@ -12,6 +17,10 @@ export function axiosOf({ network }, hardware) {
 
   async function exchange(config) {
     needSignal(config);
+    if (!network.trustsCertificate) {
+      const xhr = { response: CERTIFICATE_FAULTS[hardware.platform] };
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, xhr);
+    }
     const timeout = network.timeout ?? config.timeout;
     const reply = await sendOverHttp({ ...config, timeout, httpAgent, proxy: false });
     needSignal(config);
