@@ -15,8 +15,7 @@ const BY_KIND = {
   }),
   'unknown-lodge': () => ({
     title: 'No lodge found',
-    message:
-      'Check it against what your Secretary gave you. It is not the lodge’s number on the roll.',
+    message: 'Check what you typed. It may differ from the lodge’s number on the roll.',
   }),
   'lodge-suspended': () => ({
     tone: 'warning',
@@ -49,3 +48,5 @@ export const describeSetback = (failure) => ({
   message: failure.message,
   ...BY_KIND[failure.kind]?.(failure),
 });
+
+export const remedyFor = (failure) => failure && describeSetback(failure).remedy;

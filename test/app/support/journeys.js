@@ -21,7 +21,7 @@ export const openSwitcher = (phone) => press(phone, /switch lodge/);
 
 /** Waits for Lodge Home, and gives its top bar's button. */
 export const atHomeOf = (phone, { name }) =>
-  phone.screen.findByLabelText(`${name}, switch lodge`, { exact: false });
+  phone.screen.findByLabelText(new RegExp(`^${name}, .*switch lodge$`));
 
 export async function findLodge(phone, number) {
   await type(phone, 'Lodge number', number);

@@ -11,27 +11,31 @@ export default function useSignIn() {
   const [setback, setSetback] = useState(null);
 
   const noting = (send) => async (answer) => {
-    setSetback(null);
     try {
       await send(answer);
+      setSetback(null);
     } catch (failure) {
       setSetback(failure);
       throw failure;
     }
   };
+  const afresh = (send) => (answer) => {
+    setSetback(null);
+    return noting(send)(answer);
+  };
 
   return {
     flow,
     setback,
-    submitCredentials: noting(signIn.submitCredentials),
-    forgotPassword: noting(signIn.forgotPassword),
-    submitResetCode: noting(signIn.submitResetCode),
-    submitNewPassword: noting(signIn.submitNewPassword),
-    chooseFactor: noting(signIn.chooseFactor),
-    submitCode: noting(signIn.submitCode),
-    submitRecoveryCode: noting(signIn.submitRecoveryCode),
+    submitCredentials: afresh(signIn.submitCredentials),
+    forgotPassword: afresh(signIn.forgotPassword),
+    submitResetCode: afresh(signIn.submitResetCode),
+    submitNewPassword: afresh(signIn.submitNewPassword),
+    chooseFactor: afresh(signIn.chooseFactor),
+    submitCode: afresh(signIn.submitCode),
+    submitRecoveryCode: afresh(signIn.submitRecoveryCode),
     resendCode: noting(signIn.resendCode),
-    claimLicence: noting(signIn.claimLicence),
+    claimLicence: afresh(signIn.claimLicence),
     end: signIn.endSignIn,
     restart() {
       setSetback(null);

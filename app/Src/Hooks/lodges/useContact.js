@@ -1,11 +1,9 @@
-import { useEffect, useReducer } from 'react';
-import { SECOND } from '#protocol/time';
-import { lodgeNow } from '../../Services/clock';
+import { useLodgeNow } from '../events/useLodgeNow';
 import { useOnline } from '../useOnline';
 import { useSync } from '../useSync';
 import { useTimeFormat } from '../useTimeFormat';
 
-const REWORD_EVERY = 20 * SECOND;
+const NO_EVENTS = [];
 
 const OFFLINE = { icon: 'cloud-offline-outline', message: 'You are offline' };
 const SUSPENDED = {
@@ -25,18 +23,11 @@ export default function useContact(lodge) {
   const online = useOnline();
   const { lastSyncAt, syncing, failure } = useSync(lodge.lodgeId);
   const times = useTimeFormat();
-  const [, reword] = useReducer((count) => count + 1, 0);
-
-  useEffect(() => {
-    const timer = setInterval(reword, REWORD_EVERY);
-    return () => clearInterval(timer);
-  }, []);
+  const now = Math.max(useLodgeNow(lodge, NO_EVENTS), lastSyncAt);
 
   const notYet = syncing ? 'Updating…' : 'Not updated yet';
   return {
-    lastUpdated: lastSyncAt
-      ? `Last updated ${times.ago(lastSyncAt, lodgeNow(lodge.lodgeId))}`
-      : notYet,
+    lastUpdated: lastSyncAt ? `Last updated ${times.ago(lastSyncAt, now)}` : notYet,
     trouble: troubleWith(lodge, online, failure),
   };
 }

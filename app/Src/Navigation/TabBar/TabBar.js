@@ -24,9 +24,6 @@ function Tab({ tab: { label, icon, useBadge = useNoBadge }, selected, onPress })
     >
       <View style={[styles.lozenge, selected && styles.selectedLozenge]}>
         <Icon name={selected ? icon.replace(/-outline$/, '') : icon} size={24} tone={tone} />
-        <View style={styles.badge}>
-          <Badge count={unread} />
-        </View>
       </View>
       <Text
         tone={tone}
@@ -36,6 +33,9 @@ function Tab({ tab: { label, icon, useBadge = useNoBadge }, selected, onPress })
       >
         {label}
       </Text>
+      <View style={styles.badge}>
+        <Badge count={unread} />
+      </View>
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { Page } from '../../../Components';
 import useActivation from '../../../Hooks/entry/useActivation';
 import useLodgeChoices from '../../../Hooks/lodges/useLodgeChoices';
 import { LookProvider } from '../../../Theme';
+import StepPage from '../Parts/StepPage/StepPage';
 import FoundLodge from './FoundLodge';
 import NumberForm from './NumberForm';
 
@@ -21,13 +21,20 @@ export default function Activation({ navigation, route: { params } }) {
 
   return (
     <LookProvider primaryColor={found?.primaryColor} accentColor={found?.accentColor}>
-      <Page title="Add lodge" onBack={navigation.goBack}>
-        {found ? (
+      {found ? (
+        <StepPage title="Is this your lodge?" onBack={navigation.goBack}>
           <FoundLodge lodge={found} onAccept={leavingTo(accept)} onReject={reject} />
-        ) : (
+        </StepPage>
+      ) : (
+        <StepPage
+          icon="search-outline"
+          title="Add your lodge"
+          lead="Its number is on the slip or in the e-mail from your Secretary."
+          onBack={navigation.goBack}
+        >
           <NumberForm {...search} autoFocus={!params?.number} onOpenLodge={leavingTo(choose)} />
-        )}
-      </Page>
+        </StepPage>
+      )}
     </LookProvider>
   );
 }

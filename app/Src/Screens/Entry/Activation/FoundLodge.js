@@ -1,16 +1,11 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
-import { announce, Button, Card, Crest, Text } from '../../../Components';
+import { Button, Card, Crest, Text } from '../../../Components';
 import { useLargeText } from '../../../Theme';
 import useStyles from './FoundLodgeStyles';
 
 export default function FoundLodge({ lodge, onAccept, onReject }) {
   const styles = useStyles();
   const crestSize = useLargeText() ? 72 : 100;
-
-  useEffect(() => {
-    announce(`Found ${lodge.name}. Is this your lodge?`);
-  }, [lodge.name]);
 
   return (
     <Card>

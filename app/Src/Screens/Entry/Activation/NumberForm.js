@@ -1,9 +1,10 @@
 import { FormikProvider } from 'formik';
 import { Banner, Button, Card, TextField } from '../../../Components';
-import Setback from '../Parts/Setback/Setback';
+import SendButton from '../Parts/SendButton/SendButton';
 
 export default function NumberForm({ form, lookup, paste, autoFocus, onOpenLodge }) {
   const { failure } = lookup;
+  const addedAlready = failure?.kind === 'already-added';
 
   return (
     <FormikProvider value={form}>
@@ -12,7 +13,6 @@ export default function NumberForm({ form, lookup, paste, autoFocus, onOpenLodge
           large
           name="number"
           label="Lodge number"
-          hint="It is on the slip or in the e-mail from your Secretary."
           autoFocus={autoFocus}
           autoCapitalize="characters"
           autoComplete="off"
@@ -21,15 +21,13 @@ export default function NumberForm({ form, lookup, paste, autoFocus, onOpenLodge
           onChangeText={lookup.clearFailure}
           onSubmitEditing={form.submitForm}
         />
-        {failure?.kind === 'already-added' ? (
+        {addedAlready && (
           <Banner
             message={failure.message}
             action={{ title: 'Open it', onPress: () => onOpenLodge(failure.facts.lodgeId) }}
           />
-        ) : (
-          <Setback failure={failure} onRetry={form.submitForm} />
         )}
-        <Button kind="accent" title="Find my lodge" busy={lookup.busy} onPress={form.submitForm} />
+        <SendButton title="Find my lodge" action={addedAlready ? {} : lookup} />
       </Card>
       <Button kind="plain" icon="clipboard-outline" title="Paste the number" onPress={paste} />
     </FormikProvider>

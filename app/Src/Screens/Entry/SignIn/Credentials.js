@@ -2,12 +2,14 @@ import { FormikProvider, useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import { Banner, Button, Card, PasswordField } from '../../../Components';
 import { credentialsSchema } from '../../../Helpers/credentials';
+import { remedyFor } from '../../../Helpers/setbacks';
 import useAction from '../../../Hooks/useAction';
 import useCountdown from '../../../Hooks/useCountdown';
 import { useLodge } from '../../../Hooks/useLodges';
 import Lockout from '../Parts/Lockout/Lockout';
 import OtherLodges from '../Parts/OtherLodges/OtherLodges';
-import Setback from '../Parts/Setback/Setback';
+import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';
+import SendButton from '../Parts/SendButton/SendButton';
 import StepPage from '../Parts/StepPage/StepPage';
 import ForgottenPassword from './ForgottenPassword';
 import UsernameField from './UsernameField';
@@ -33,9 +35,9 @@ function CredentialsForm({ form, attempt, secretary, firstTime }) {
           returnKeyType="go"
           onSubmitEditing={form.submitForm}
         />
-        <Setback failure={failure} secretary={secretary} onRetry={form.submitForm} />
-        <Button kind="accent" title="Sign in" busy={attempt.busy} onPress={form.submitForm} />
+        <SendButton title="Sign in" action={{ ...attempt, failure }} />
       </Card>
+      {remedyFor(failure) === 'secretary' && <SecretaryContact secretary={secretary} />}
     </FormikProvider>
   );
 }

@@ -3,7 +3,7 @@ import { Button, Card } from '../../../Components';
 import { credentialsSchema } from '../../../Helpers/credentials';
 import useAction from '../../../Hooks/useAction';
 import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';
-import Setback from '../Parts/Setback/Setback';
+import SendButton from '../Parts/SendButton/SendButton';
 import StepPage from '../Parts/StepPage/StepPage';
 import UsernameField from './UsernameField';
 
@@ -27,13 +27,7 @@ export default function ForgottenPassword({ secretary, username, onSubmit, onSig
       <FormikProvider value={form}>
         <Card>
           <UsernameField returnKeyType="send" onSubmitEditing={form.submitForm} />
-          <Setback failure={request.failure} onRetry={form.submitForm} />
-          <Button
-            kind="accent"
-            title="E-mail me a code"
-            busy={request.busy}
-            onPress={form.submitForm}
-          />
+          <SendButton title="E-mail me a code" action={request} />
         </Card>
       </FormikProvider>
       <SecretaryContact

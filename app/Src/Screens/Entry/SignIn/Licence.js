@@ -1,5 +1,7 @@
 import { Button, Spinner } from '../../../Components';
+import { remedyFor } from '../../../Helpers/setbacks';
 import useAction from '../../../Hooks/useAction';
+import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';
 import Setback from '../Parts/Setback/Setback';
 import StepPage from '../Parts/StepPage/StepPage';
 
@@ -15,8 +17,11 @@ export default function Licence({ flow, setback, claimLicence, restart }) {
     >
       {setback ? (
         <>
-          <Setback failure={setback} secretary={flow.lodge.secretary} />
+          <Setback failure={setback} />
           <Button kind="accent" title="Retry" onPress={claim.run} />
+          {remedyFor(setback) === 'secretary' && (
+            <SecretaryContact secretary={flow.lodge.secretary} />
+          )}
         </>
       ) : (
         <Spinner caption="Registering this phone with your lodge" />

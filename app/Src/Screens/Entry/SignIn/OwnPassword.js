@@ -1,10 +1,10 @@
 import { FormikProvider, useFormik } from 'formik';
 import { useRef } from 'react';
-import { Button, Card, PasswordField, RuleList } from '../../../Components';
+import { Card, PasswordField, RuleList } from '../../../Components';
 import { fieldErrorsOf } from '../../../Helpers/failures';
 import { newPasswordChecks, validateNewPassword } from '../../../Helpers/newPassword';
 import useAction from '../../../Hooks/useAction';
-import Setback from '../Parts/Setback/Setback';
+import SendButton from '../Parts/SendButton/SendButton';
 import StepPage from '../Parts/StepPage/StepPage';
 
 export default function OwnPassword({ submitNewPassword, restart }) {
@@ -27,7 +27,7 @@ export default function OwnPassword({ submitNewPassword, restart }) {
     <StepPage
       icon="key-outline"
       title="Choose your own password"
-      lead="Three or four unrelated words make a good one."
+      lead="Three unrelated words work well."
       onBack={restart}
     >
       <FormikProvider value={form}>
@@ -49,8 +49,7 @@ export default function OwnPassword({ submitNewPassword, restart }) {
             onSubmitEditing={form.submitForm}
           />
           <RuleList rules={newPasswordChecks(form.values)} />
-          <Setback failure={save.failure} onRetry={form.submitForm} />
-          <Button kind="accent" title="Save password" busy={save.busy} onPress={form.submitForm} />
+          <SendButton title="Save password" action={save} />
         </Card>
       </FormikProvider>
     </StepPage>

@@ -1,11 +1,11 @@
 import { FormikProvider, useFormik } from 'formik';
 import { object, string } from 'yup';
-import { Button, Card, TextField } from '../../../Components';
+import { Card, TextField } from '../../../Components';
 import useCodeAttempts from '../../../Hooks/entry/useCodeAttempts';
 import AttemptsLeft from '../Parts/AttemptsLeft/AttemptsLeft';
 import Lockout from '../Parts/Lockout/Lockout';
 import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';
-import Setback from '../Parts/Setback/Setback';
+import SendButton from '../Parts/SendButton/SendButton';
 import StepPage from '../Parts/StepPage/StepPage';
 
 const schema = object({ code: string().trim().required('Enter one of your recovery codes.') });
@@ -39,9 +39,8 @@ export default function RecoveryCode({ flow, submitRecoveryCode, onBack }) {
               returnKeyType="go"
               onSubmitEditing={form.submitForm}
             />
-            <Setback failure={check.failure} onRetry={form.submitForm} />
             <AttemptsLeft count={attemptsLeft} />
-            <Button kind="accent" title="Continue" busy={check.busy} onPress={form.submitForm} />
+            <SendButton title="Continue" action={check} />
           </Card>
         </FormikProvider>
       )}

@@ -6,6 +6,7 @@ import useUnlock from '../../../Hooks/entry/useUnlock';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
 import { useLargeText } from '../../../Theme';
 import OtherLodges from '../Parts/OtherLodges/OtherLodges';
+import SendButton from '../Parts/SendButton/SendButton';
 import Setback from '../Parts/Setback/Setback';
 import useStyles from './UnlockStyles';
 
@@ -20,8 +21,7 @@ function PasswordForm({ form, byPassword, onForgotten, children }) {
           returnKeyType="go"
           onSubmitEditing={form.submitForm}
         />
-        <Setback failure={byPassword.failure} />
-        <Button title="Unlock" busy={byPassword.busy} onPress={form.submitForm} />
+        <SendButton kind="primary" title="Unlock" action={byPassword} />
         {children}
       </Card>
       <Button compact kind="plain" title="Forgotten your password?" onPress={onForgotten} />

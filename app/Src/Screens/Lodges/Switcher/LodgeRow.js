@@ -1,10 +1,11 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Badge, Crest, Icon, Text, Touchable } from '../../../Components';
+import { Badge, Icon, Text } from '../../../Components';
 import { counted } from '../../../Helpers/counted';
 import useUnreadCount from '../../../Hooks/useUnreadCount';
 import { useLargeText } from '../../../Theme';
+import CrestButton from '../CrestButton/CrestButton';
 import useStyles from './LodgeRowStyles';
 
 const ACCESS_WORDS = { locked: 'Locked', signedOut: 'Signed out', revoked: 'Removed by the lodge' };
@@ -35,9 +36,6 @@ export default function LodgeRow({ lodge, current, removing, onChoose, onRemove 
   const swipe = useRef(null);
   const unread = useUnreadCount(lodge.lodgeId);
   const standing = standingOf(lodge, current);
-  const label = [lodge.name, ...standing, unread > 0 && `${unread} unread`]
-    .filter(Boolean)
-    .join(', ');
 
   function askAfterSwipe() {
     swipe.current.close();
@@ -52,13 +50,14 @@ export default function LodgeRow({ lodge, current, removing, onChoose, onRemove 
       renderRightActions={() => <RemoveAction />}
       onSwipeableOpen={askAfterSwipe}
     >
-      <View style={styles.backing}>
-        <Touchable
-          label={removing ? `Remove ${lodge.name}` : label}
+      <View style={[styles.row, current && styles.currentRow]}>
+        <CrestButton
+          lodge={lodge}
+          crestSize={largeText ? 0 : 50}
+          says={[...standing, removing ? 'remove' : unread > 0 && `${unread} unread`]}
           onPress={removing ? onRemove : onChoose}
-          style={[styles.row, current && styles.currentRow]}
+          padded
         >
-          {!largeText && <Crest name={lodge.name} uri={lodge.crestUrl} />}
           <View style={styles.words}>
             <Text bold tone={current ? 'primary' : 'default'}>
               {lodge.name}
@@ -70,7 +69,7 @@ export default function LodgeRow({ lodge, current, removing, onChoose, onRemove 
             )}
           </View>
           {removing ? <Icon name="trash-outline" tone="error" /> : <Badge count={unread} />}
-        </Touchable>
+        </CrestButton>
       </View>
     </Swipeable>
   );

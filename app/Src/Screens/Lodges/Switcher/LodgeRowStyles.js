@@ -2,15 +2,11 @@ import { makeStyles } from '../../../Theme';
 
 export default makeStyles(({ colors, tones, space, radius }) => ({
   track: { borderRadius: radius.card },
-  backing: { borderRadius: radius.card, backgroundColor: colors.card },
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
     borderRadius: radius.card,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.border,
+    backgroundColor: colors.card,
   },
   currentRow: { backgroundColor: tones.primary.tint, borderColor: tones.primary.text },
   words: { flex: 1 },

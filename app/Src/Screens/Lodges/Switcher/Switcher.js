@@ -37,9 +37,7 @@ function LodgeList({ onClose, onAddLodge }) {
           onRemove={() => setUnwanted(lodge)}
         />
       ))}
-      {!removing && (
-        <Button kind="outline" icon="add" title="Add lodge" onPress={() => closeAnd(onAddLodge)} />
-      )}
+      {!removing && <Button icon="add" title="Add lodge" onPress={() => closeAnd(onAddLodge)} />}
       {lodges.length > 0 && (
         <Button
           compact

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import { Badge, BrandBlock, Crest, Icon, Text, Touchable } from '../../../Components';
+import { Badge, BrandBlock, Icon, Text } from '../../../Components';
 import useContact from '../../../Hooks/lodges/useContact';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
 import useUnreadElsewhere from '../../../Hooks/useUnreadElsewhere';
 import { useLargeText } from '../../../Theme';
+import CrestButton from '../CrestButton/CrestButton';
 import { useOpenSwitcher } from '../Switcher/SwitcherHost';
 import useStyles from './TopBarStyles';
 
@@ -17,31 +18,35 @@ export default function TopBar() {
   const lodge = useCurrentLodge();
   const elsewhere = useUnreadElsewhere(lodge.lodgeId);
   const { lastUpdated, trouble } = useContact(lodge);
-  const unread = `${elsewhere} unread in other lodges`;
+  const openSwitcher = useOpenSwitcher();
+  const unread = elsewhere > 0 && `${elsewhere} unread in other lodges`;
 
   return (
     <BrandBlock top style={styles.bar}>
-      <Touchable
-        label={`${lodge.name}, switch lodge${elsewhere > 0 ? `, ${unread}` : ''}`}
-        onPress={useOpenSwitcher()}
-        style={styles.lodge}
+      <CrestButton
+        lodge={lodge}
+        crestSize={largeText ? 40 : 50}
+        says={[lastUpdated, unread, 'switch lodge']}
+        onPress={openSwitcher}
       >
-        <Crest name={lodge.name} uri={lodge.crestUrl} size={largeText ? 40 : 50} />
-        <Text
-          variant="lead"
-          tone="onPrimary"
-          numberOfLines={2}
-          maxFontSizeMultiplier={NAME_GROWTH}
-          style={styles.words}
-        >
-          {lodge.name}
-        </Text>
-        <Icon name="chevron-down" tone="onPrimary" />
-        <Badge count={elsewhere} label={unread} />
-      </Touchable>
-      <Text variant="caption" tone="onPrimary" maxFontSizeMultiplier={NOTE_GROWTH}>
-        {lastUpdated}
-      </Text>
+        <View style={styles.words}>
+          <Text
+            variant="lead"
+            tone="onPrimary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={NAME_GROWTH}
+          >
+            {lodge.name}
+          </Text>
+          <Text variant="caption" tone="onPrimary" maxFontSizeMultiplier={NOTE_GROWTH}>
+            {lastUpdated}
+          </Text>
+        </View>
+        <View style={styles.others}>
+          <Badge count={elsewhere} />
+          <Icon name="chevron-down" tone="onPrimary" />
+        </View>
+      </CrestButton>
       {trouble && (
         <View accessible role="status" aria-live="polite" style={styles.trouble}>
           <Icon name={trouble.icon} size={18} tone="warning" />

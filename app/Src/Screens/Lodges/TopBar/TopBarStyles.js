@@ -1,18 +1,18 @@
 import { makeStyles } from '../../../Theme';
 
-export default makeStyles(({ tones, space, radius, shadow, touch }) => ({
+export default makeStyles(({ tones, space, radius, shadow }) => ({
   bar: {
     zIndex: 1,
-    gap: space.sm,
+    gap: space.md,
     paddingTop: space.sm,
-    paddingBottom: space.md,
+    paddingBottom: space.lg,
     paddingHorizontal: space.gutter,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
     ...shadow.low,
   },
-  lodge: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: touch },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
+  others: { alignItems: 'center' },
   trouble: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Banner, Button, Card, Text } from '../../../../Components';
 import useOtherApps from '../../../../Hooks/entry/useOtherApps';
 import useStyles from './AuthenticatorSetUpStyles';
+import QrCode from './QrCode';
 
 const inFours = (key) => key.match(/.{1,4}/g).join(' ');
 
@@ -16,8 +15,9 @@ export default function AuthenticatorSetUp({ authenticator: { uri, key } }) {
   return (
     <Card>
       <Text variant="lead" heading>
-        1. Add your lodge to the app
+        1. Open the app
       </Text>
+      <Text>Say yes when it offers to add your lodge.</Text>
       <Button
         icon="open-outline"
         title="Open authenticator"
@@ -26,21 +26,14 @@ export default function AuthenticatorSetUp({ authenticator: { uri, key } }) {
       {noApp && (
         <Banner
           tone="warning"
-          title="No authenticator app found"
+          title="You need the app first"
           message="Install a free one, such as Google Authenticator or Microsoft Authenticator, then come back. This page will wait for you."
         />
       )}
       {byHand ? (
         <>
           <Text>Scan this from another device, or give the app the key below.</Text>
-          <View
-            accessible
-            role="img"
-            aria-label="QR code for your authenticator"
-            style={styles.code}
-          >
-            <QRCode value={uri} size={208} quietZone={16} />
-          </View>
+          <QrCode text={uri} label="QR code for your authenticator" />
           <Text bold selectable align="center" style={styles.key}>
             {inFours(key)}
           </Text>

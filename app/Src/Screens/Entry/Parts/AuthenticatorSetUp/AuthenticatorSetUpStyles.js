@@ -1,7 +1,6 @@
 import { makeStyles } from '../../../../Theme';
 
 export default makeStyles(({ colors, space, radius }) => ({
-  code: { alignSelf: 'center', borderRadius: radius.control, overflow: 'hidden' },
   key: {
     padding: space.md,
     borderRadius: radius.control,

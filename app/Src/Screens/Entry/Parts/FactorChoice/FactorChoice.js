@@ -22,9 +22,7 @@ export default function FactorChoice({ methods, onChoose }) {
             <Row
               key={method}
               {...way}
-              subtitle={
-                offer.sentTo ? `To ${offer.sentTo}` : 'The safest way. It needs a free app.'
-              }
+              subtitle={offer.sentTo ? `To ${offer.sentTo}` : 'Safest. Needs a free app.'}
               disabled={choice.busy}
               onPress={() => choice.run(method)}
             />

@@ -18,9 +18,13 @@ export default function RecoveryCodes({ codes, lodgeName, onDone }) {
         home: they are shown only now.
       </Text>
       <Card>
-        <View role="list" style={styles.codes}>
-          {codes.map((code) => (
-            <View key={code} role="listitem" style={styles.code}>
+        <View role="list">
+          {codes.map((code, place) => (
+            <View
+              key={code}
+              role="listitem"
+              style={[styles.code, place % 2 === 0 && styles.stripe]}
+            >
               <Text bold selectable align="center" maxFontSizeMultiplier={MOST_CODE_SCALE}>
                 {code}
               </Text>

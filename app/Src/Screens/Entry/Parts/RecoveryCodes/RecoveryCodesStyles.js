@@ -1,6 +1,6 @@
 import { makeStyles } from '../../../../Theme';
 
-export default makeStyles(({ space }) => ({
-  codes: { flexDirection: 'row', flexWrap: 'wrap' },
-  code: { flexGrow: 1, minWidth: '50%', paddingVertical: space.sm },
+export default makeStyles(({ colors, space, radius }) => ({
+  code: { paddingVertical: space.sm, borderRadius: radius.control },
+  stripe: { backgroundColor: colors.tint },
 }));
