@@ -76,6 +76,12 @@ test('the demo works from nothing but what it prints', { timeout: 15 * MINUTE },
     );
   });
 
+  await t.test('dragging the list down fetches what has changed', async () => {
+    await secretary('PATCH', '/admin/api/lodge', { name: 'Harbour Light Lodge No. 4127' });
+    await phone.pullDown();
+    await phone.see('No. 4127');
+  });
+
   await t.test('what the Secretary publishes is pushed to the phone', async () => {
     await secretary('POST', '/admin/api/notices', {
       title: 'Parking',

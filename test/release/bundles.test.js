@@ -13,7 +13,13 @@ const MOST_BYTES = 6_000_000;
 const HERMES_MAGIC = 'c61fbc03c103191f';
 // Hermes's compiler is not published for Linux on Arm.
 const HAS_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
-const FONTS_IN_USE = ['Ionicons', 'Poppins_400Regular', 'Poppins_600SemiBold', 'Poppins_700Bold'];
+const FONTS_IN_USE = [
+  'Ionicons',
+  'Poppins_400Regular',
+  'Poppins_400Regular_Italic',
+  'Poppins_600SemiBold',
+  'Poppins_700Bold',
+];
 const SHIPPED_SOURCE = /^\/(app\/(index\.js|App\.js|Src\/)|protocol\/)/;
 const MARKS_OF_TOOLING = [
   SAMPLE_PASSWORD,

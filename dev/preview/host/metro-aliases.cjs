@@ -7,6 +7,8 @@ const PREVIEW = path.dirname(__dirname);
 const PHONE_PARTS = Object.entries({
   'app/App.js': 'PreviewApp',
   'react-native-web/dist/exports/Dimensions/index.js': 'Dimensions',
+  'react-native-web/dist/exports/RefreshControl/index.js': 'RefreshControl',
+  'react-native-web/dist/exports/Switch/index.js': 'Switch',
   'react-native-web/dist/exports/Text/index.js': 'Text',
   'react-native-web/dist/exports/TextInput/index.js': 'TextInput',
   'react-native-safe-area-context/lib/module/NativeSafeAreaProvider.web.js': 'SafeArea',

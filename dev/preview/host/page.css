@@ -3,6 +3,7 @@ html {
   height: 100%;
   overflow: hidden;
   color-scheme: light dark;
+  --refresh-disc: Canvas;
 }
 
 /* The body is the phone's screen. Its transform keeps sheets and dialogs inside it. */

@@ -32,6 +32,12 @@ function handsOn(page) {
     type: (label, text) => first(page.getByLabel(label, { exact: true })).fill(text),
     see: (text) => first(page.getByText(text)).waitFor(),
     gone: (text) => first(page.getByText(text)).waitFor({ state: 'detached' }),
+    async pullDown() {
+      await page.mouse.move(8, 250);
+      await page.mouse.down();
+      await page.mouse.move(8, 450);
+      await page.mouse.up();
+    },
   };
 }
 
