@@ -136,7 +136,7 @@ export default {
   },
 
   async 'sending feedback'(stage) {
-    const { phone, shot } = stage;
+    const { phone, page, shot } = stage;
     const { publish, sync } = await signInAt('More', stage, { content: true, events: true });
     await phone.press(/^Feedback/);
     await phone.see('My messages');

@@ -1,6 +1,6 @@
 import { Problem } from '#protocol/problem';
 import { newId } from '#server/random';
-import { withTidyText } from '#server/typed-text';
+import { withTidyText } from '#server/typed/prose';
 import { checkedUpload } from './upload.js';
 
 /** What a lodge's admins do with one kind of document. */

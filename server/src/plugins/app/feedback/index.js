@@ -3,7 +3,7 @@ import { feedbackChecks } from '#protocol/feedback';
 import { Problem } from '#protocol/problem';
 import { HOUR, SECOND } from '#protocol/time';
 import { listOf } from '#server/schemas';
-import { withTidyText } from '#server/typed-text';
+import { withTidyText } from '#server/typed/prose';
 import { feedbackQueries } from './queries.js';
 import { sentFeedback } from './schemas.js';
 

@@ -3,7 +3,7 @@ import { Problem } from '#protocol/problem';
 import { toWireTime } from '#protocol/time';
 import { newId } from '#server/random';
 import { listOf } from '#server/schemas';
-import { withTidyText } from '#server/typed-text';
+import { withTidyText } from '#server/typed/prose';
 import { notice as noticeSchema } from './schemas.js';
 
 const COLUMNS =
