@@ -1,4 +1,4 @@
-import { DAY, GOLD, NAVY, NIGHT, PAPER, SIGNALS } from './colours';
+import { DAY, GOLD, INK, NAVY, NIGHT, PAPER, SIGNALS } from './colours';
 import measures from './measures';
 import { blockOf, isColourless, tintOf, toneOf } from './shades';
 
@@ -18,6 +18,7 @@ function deriveLook(primary, accent, dark) {
     ...blockOf(primary),
     accent: tones.accent.fill,
     paper: PAPER,
+    ink: INK,
   };
   return { ...measures, dark, colors, tones };
 }

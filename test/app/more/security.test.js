@@ -112,7 +112,12 @@ describe('codes', () => {
 describe('More', () => {
   async function flip(phone, name, value) {
     fireEvent(await phone.screen.findByLabelText(name), 'valueChange', value);
-    await until(() => expect(phone.screen.getByLabelText(name)).toHaveProp('value', value));
+    await until(() => {
+      const { props } = phone.screen.getByLabelText(name);
+      // Android's native switch calls its value `on`.
+      expect(props.value ?? props.on).toBe(value);
+      expect(props.accessibilityLabel).toMatch(name);
+    });
   }
 
   test('shows who he is, keeps his two switches, and signs him out after asking', async () => {

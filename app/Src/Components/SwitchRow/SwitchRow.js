@@ -20,7 +20,8 @@ export default function SwitchRow({ label, value, onChange, disabled, ...row }) 
       </Pressable>
       <View style={stacked ? styles.under : styles.beside}>
         <Switch
-          aria-label={label ?? row.title}
+          // Unlike View, React Native's Switch does not translate aria-label.
+          accessibilityLabel={label ?? row.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
