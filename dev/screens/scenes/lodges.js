@@ -32,7 +32,6 @@ export default {
     await page.mouse.move(row.x + row.width - 20, row.y + 20);
     await page.mouse.down();
     await page.mouse.move(row.x + row.width - 160, row.y + 20, { steps: 8 });
-    await shot('switcher-swiped', { looks: ['light'] });
     await page.mouse.up();
     await phone.see('1 unsent change will be lost');
     await shot('remove');

@@ -8,7 +8,7 @@ const NO_EVENTS = [];
 const OFFLINE = { icon: 'cloud-offline-outline', message: 'You are offline' };
 const SUSPENDED = {
   icon: 'pause-circle-outline',
-  message: 'This lodge is suspended. Nothing can be sent or received.',
+  message: 'This lodge is suspended, so nothing can be sent.',
 };
 
 function troubleWith(lodge, online, failure) {

@@ -23,6 +23,6 @@ export default makeStyles(({ colors, tones, space, radius }) => ({
     backgroundColor: colors.card,
   },
   selectedLozenge: { backgroundColor: tones.primary.tint },
-  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: space.xs },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: space.sm },
   label: { fontSize: 13, lineHeight: 19 },
 }));

@@ -34,6 +34,7 @@ export default function LodgeRow({ lodge, current, removing, onChoose, onRemove 
   const styles = useStyles();
   const largeText = useLargeText();
   const swipe = useRef(null);
+  const dragged = useRef(false);
   const unread = useUnreadCount(lodge.lodgeId);
   const standing = standingOf(lodge, current);
 
@@ -42,12 +43,19 @@ export default function LodgeRow({ lodge, current, removing, onChoose, onRemove 
     onRemove();
   }
 
+  // With a mouse, the end of a swipe also counts as a press.
+  function press() {
+    if (!dragged.current) (removing ? onRemove : onChoose)();
+    dragged.current = false;
+  }
+
   return (
     <Swipeable
       ref={swipe}
       overshootRight={false}
       containerStyle={styles.track}
       renderRightActions={() => <RemoveAction />}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
       onSwipeableOpen={askAfterSwipe}
     >
       <View style={[styles.row, current && styles.currentRow]}>
@@ -55,7 +63,8 @@ export default function LodgeRow({ lodge, current, removing, onChoose, onRemove 
           lodge={lodge}
           crestSize={largeText ? 0 : 50}
           says={[...standing, removing ? 'remove' : unread > 0 && `${unread} unread`]}
-          onPress={removing ? onRemove : onChoose}
+          onPressIn={() => (dragged.current = false)}
+          onPress={press}
           padded
         >
           <View style={styles.words}>

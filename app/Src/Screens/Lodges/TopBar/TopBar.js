@@ -49,8 +49,13 @@ export default function TopBar() {
       </CrestButton>
       {trouble && (
         <View accessible role="status" aria-live="polite" style={styles.trouble}>
-          <Icon name={trouble.icon} size={18} tone="warning" />
-          <Text variant="caption" maxFontSizeMultiplier={NOTE_GROWTH} style={styles.words}>
+          {!largeText && <Icon name={trouble.icon} size={18} tone="warning" />}
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={NOTE_GROWTH}
+            numberOfLines={3}
+            style={styles.words}
+          >
             {trouble.message}
           </Text>
         </View>
