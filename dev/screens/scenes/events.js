@@ -5,6 +5,7 @@ const LONG_TITLE =
   'Sesquicentennial Installation of the Worshipful Master and Rededication of the Lodge Banner';
 const LONG_NAME = 'W. Bro. Sir Bartholomew Featherstonehaugh-Cholmondeley, Bt';
 
+const dateIn = (days) => fromNow(days * DAY).slice(0, 10);
 const card = ({ title }) => new RegExp(`^(Meeting|Social|Installation|Other) .*${title}`);
 
 async function arrive({ server, phone, addSampleLodge }, options) {
@@ -87,7 +88,7 @@ export default {
     const publish = (title, days, more) =>
       secretary.publish({
         title,
-        startAt: `${fromNow(days * DAY).slice(0, 10)} 18:30`,
+        startAt: `${dateIn(days)} 18:30`,
         location: 'Masonic Hall',
         ...more,
       });
@@ -97,7 +98,7 @@ export default {
     const raised = await publish('Emergency meeting', 12);
     for (const event of [underWay, moved, raised]) await secretary.answerFor(event, member, party);
     await secretary.edit(moved, {
-      startAt: `${fromNow(4 * DAY).slice(0, 10)} 16:00`,
+      startAt: `${dateIn(4)} 16:00`,
       location: 'Provincial Grand Temple, Llanfairpwllgwyngyll, Isle of Anglesey',
       guestAllowance: 1,
     });
@@ -117,7 +118,11 @@ export default {
     await phone.see('No upcoming events');
     await shot('list-empty');
 
-    const event = await secretary.publish({ location: 'Masonic Hall' });
+    const event = await secretary.publish({
+      location: 'Masonic Hall',
+      startAt: `${dateIn(7)} 18:30`,
+      rsvpDeadline: `${dateIn(1)} 18:00`,
+    });
     await sync();
     await phone.press('Attending');
     await shot('filter-empty');
@@ -145,7 +150,7 @@ export default {
     const phone = await scene.openPhone({ timeZone: 'America/New_York', locale: 'en-US' });
     const { lodge } = await arrive({ ...scene, phone }, { sample: 1 });
     const { secretary, sync } = await arrive({ ...scene, phone });
-    const day = fromNow(5 * DAY).slice(0, 10);
+    const day = dateIn(5);
     await secretary.publish({ startAt: `${day} 18:30` });
     await secretaryOf(scene.server, lodge).publish({
       title: 'Burns supper',

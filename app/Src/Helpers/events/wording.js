@@ -5,7 +5,6 @@ import { closesSoon, takesReplies } from './phases';
 
 export const NOT_SENT = 'Not sent yet';
 export const SAVED = 'Saved. The lodge has your reply';
-export const UNSENT_PILL = { text: NOT_SENT, tone: 'warning', icon: 'cloud-upload-outline' };
 
 export const typeInWords = ({ type }) => EVENT_TYPES[type] ?? EVENT_TYPES.other;
 

@@ -19,20 +19,30 @@ export const usePastEvents = (lodge) => useEventsThatAre(past, lodge);
 export function useUpcomingEvents(lodge) {
   const { events, now, loaded, hasOthers } = useEventsThatAre(upcoming, lodge);
   const replies = useReplies([lodge.lodgeId]);
-  const [{ filter, repliesThen }, setChoice] = useState({ filter: 'all' });
+  const [{ filter, keptIds }, setChoice] = useState({ filter: 'all', keptIds: new Set() });
 
   // A card that he answers stays put, or the next card's button would slide under his thumb.
-  const shown = useMemo(() => {
-    if (filter === 'all') return events;
-    const fits = EVENT_FILTERS[filter];
-    return events.filter((event) => fits(event, replies, now) || fits(event, repliesThen, now));
-  }, [events, filter, replies, repliesThen, now]);
+  const shown = useMemo(
+    () =>
+      events.filter((event) => keptIds.has(event.id) || EVENT_FILTERS[filter](event, replies, now)),
+    [events, filter, keptIds, replies, now],
+  );
+  if (filter !== 'all' && shown.some(({ id }) => !keptIds.has(id))) {
+    setChoice({ filter, keptIds: new Set(shown.map(({ id }) => id)) });
+  }
 
   const unansweredCount = useMemo(
     () => events.filter((event) => EVENT_FILTERS.unanswered(event, replies, now)).length,
     [events, replies, now],
   );
 
-  const setFilter = (chosen) => setChoice({ filter: chosen, repliesThen: replies });
-  return { events: shown, now, loaded, hasPast: hasOthers, filter, setFilter, unansweredCount };
+  return {
+    events: filter === 'all' ? events : shown,
+    now,
+    loaded,
+    hasPast: hasOthers,
+    unansweredCount,
+    filter,
+    setFilter: (chosen) => setChoice({ filter: chosen, keptIds: new Set() }),
+  };
 }

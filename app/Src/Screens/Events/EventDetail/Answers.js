@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, ConfirmDialog } from '../../../Components';
+import { Button, ConfirmDialog, notify } from '../../../Components';
 import { guestsInWords } from '../../../Helpers/events/wording';
 import { replyActions } from '../../../Hooks/events/replyActions';
 import useStyles from './EventDetailStyles';
@@ -17,9 +17,9 @@ export default function Answers({ event, reply, closed }) {
   const [asking, setAsking] = useState(false);
   const isComing = reply.status === 'attending';
 
-  function confirm() {
+  async function confirm() {
     setAsking(false);
-    decline();
+    if (await decline()) notify({ title: 'You are no longer attending' });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { Card, Message, Page, Section, Text } from '../../../Components';
+import { Message, Page } from '../../../Components';
 import { takesReplies } from '../../../Helpers/events/phases';
 import { useEvent } from '../../../Hooks/events/useEvent';
 import { useReply } from '../../../Hooks/events/useReply';
@@ -15,6 +15,7 @@ import Answers from './Answers';
 import EventLinks from './EventLinks';
 import EventNews from './EventNews';
 import Invitation from './Invitation';
+import Particulars from './Particulars';
 import ReplyStatus from './ReplyStatus';
 
 function Gone({ onBack }) {
@@ -36,21 +37,15 @@ function Details({ lodge, event, summons, now, openMap }) {
 
   return (
     <>
+      <Invitation event={event} times={times} onOpenMap={openMap} />
       <EventNews event={event} mine={mine} now={now} times={times} />
       <ReplyStatus event={event} mine={mine} now={now} />
-      <Invitation event={event} times={times} onOpenMap={openMap} />
       {!isComing && answers}
-      {isComing && event.hasMeal && <Meal event={event} mine={mine} closed={closed} />}
+      {isComing && event.hasMeal && <Meal event={event} reply={mine.reply} closed={closed} />}
       {isComing && (event.guestAllowance > 0 || mine.reply.guests.length > 0) && (
         <Guests event={event} mine={mine} closed={closed} />
       )}
-      {event.description ? (
-        <Section title="About this event">
-          <Card>
-            <Text>{event.description}</Text>
-          </Card>
-        </Section>
-      ) : null}
+      <Particulars event={event} times={times} />
       <EventLinks event={event} summons={summons} now={now} />
       {isComing && answers}
     </>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Button, Cluster, FilterPills } from '../../../Components';
+import { Button, FilterPills } from '../../../Components';
 import { underMonthHeadings } from '../../../Helpers/events/agenda';
 import { useUpcomingEvents } from '../../../Hooks/events/useEventList';
 import { useOnwardScreen } from '../../../Hooks/events/useLodgeScreens';
@@ -28,26 +28,6 @@ const WHEN_EMPTY = {
   },
 };
 
-function OtherLists({ navigation, hasPast }) {
-  const hasSeveral = useLodges().filter(({ access }) => access !== 'revoked').length > 1;
-  const link = (title, icon, screen) => (
-    <Button
-      compact
-      kind="plain"
-      title={title}
-      icon={icon}
-      onPress={() => navigation.navigate(screen)}
-    />
-  );
-  if (!hasSeveral && !hasPast) return null;
-  return (
-    <Cluster>
-      {hasSeveral && link('All my lodges', 'albums-outline', 'Agenda')}
-      {hasPast && link('Past events', 'time-outline', 'PastEvents')}
-    </Cluster>
-  );
-}
-
 export default function EventList({ navigation }) {
   const lodge = useCurrentLodge();
   const { lodgeId, timeZone } = lodge;
@@ -56,8 +36,14 @@ export default function EventList({ navigation }) {
   const { refresh, refreshing, failure } = useSync(lodgeId);
   const alerts = useReplyAlerts(lodge, now);
   const rows = useMemo(() => underMonthHeadings(events, () => timeZone), [events, timeZone]);
+  const hasSeveral = useLodges().filter(({ access }) => access !== 'revoked').length > 1;
   useOnwardScreen(lodgeId);
 
+  const linkTo = (screen, look) => (
+    <Button compact {...look} onPress={() => navigation.navigate(screen)} />
+  );
+  const pastLink =
+    hasPast && linkTo('PastEvents', { title: 'Past events', icon: 'time-outline', kind: 'plain' });
   const filters = [
     { value: 'all', label: 'All' },
     { value: 'unanswered', label: 'Needs my reply', count: unansweredCount },
@@ -73,13 +59,19 @@ export default function EventList({ navigation }) {
       header={
         <>
           <Alerts alerts={alerts} />
+          {hasSeveral &&
+            linkTo('Agenda', { title: 'All my lodges', icon: 'albums-outline', kind: 'outline' })}
           {(events.length > 0 || filter !== 'all') && (
             <FilterPills label="Show" options={filters} value={filter} onChange={setFilter} />
           )}
-          <OtherLists navigation={navigation} hasPast={hasPast} />
         </>
       }
-      empty={WHEN_EMPTY[filter]}
+      topAction={pastLink}
+      footer={rows.length === 0 && pastLink}
+      empty={{
+        ...WHEN_EMPTY[filter],
+        action: filter === 'all' ? { title: 'Check again', onPress: refresh } : undefined,
+      }}
       loading={!loaded && !failure}
       error={loaded ? undefined : failure?.message}
       onRefresh={refresh}

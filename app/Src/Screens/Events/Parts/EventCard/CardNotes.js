@@ -12,7 +12,7 @@ export default function CardNotes({ event, mine, now, times, clash }) {
   const notes = [
     ['information-circle-outline', event.cancelReason],
     ['alert-circle-outline', mine.wasRefused && 'A change of yours was undone'],
-    ['git-compare-outline', clash],
+    ['warning-outline', clash],
     ...changes.map((change) => ['swap-horizontal-outline', change]),
     ['people-outline', overAllowanceInWords(event, mine.reply)],
   ].filter(([, text]) => text);

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Card, Crest, Icon, Pill, Text, Touchable } from '../../../../Components';
+import { Card, Crest, Icon, Text, Touchable } from '../../../../Components';
 import { takesReplies } from '../../../../Helpers/events/phases';
 import { standingOf, typeInWords } from '../../../../Helpers/events/wording';
 import { useReply } from '../../../../Hooks/events/useReply';
@@ -10,22 +10,28 @@ import CardFacts from './CardFacts';
 import CardNotes from './CardNotes';
 import useStyles from './EventCardStyles';
 
+const UNSENT = { tone: 'warning', icon: 'time' };
+
 function EventCard({ event, now, times, lodgeName, crestUrl, clash, onOpen }) {
   const { tones } = useLook();
   const styles = useStyles();
   const largeText = useLargeText();
   const mine = useReply(event);
-  const standing = standingOf(event, mine.reply, now);
+  const standing = { ...standingOf(event, mine.reply, now), ...(mine.pendingSync && UNSENT) };
+  const { tint, fill } = tones[standing.tone];
   const open = () => onOpen(event);
 
   return (
     <Card padded={false}>
       <Touchable onPress={open}>
-        <View style={styles.strip}>
-          <Text bold variant="caption" tone="primary">
-            {typeInWords(event)}
-          </Text>
-          <Pill {...standing} />
+        <View style={[styles.strip, { backgroundColor: tint }]}>
+          <Text variant="caption">{typeInWords(event)}</Text>
+          <View style={styles.standing}>
+            {!largeText && <Icon name={standing.icon} size={18} tone={standing.tone} />}
+            <Text bold variant="caption" tone={standing.tone} style={styles.standingWords}>
+              {standing.text}
+            </Text>
+          </View>
         </View>
         <View style={styles.body}>
           {lodgeName && (
@@ -55,7 +61,7 @@ function EventCard({ event, now, times, lodgeName, crestUrl, clash, onOpen }) {
           <CardAnswers event={event} reply={mine.reply} onOpen={open} />
         </View>
       )}
-      <View style={[styles.foot, { backgroundColor: tones[standing.tone].fill }]} />
+      <View style={[styles.foot, { backgroundColor: standing.tone === 'neutral' ? tint : fill }]} />
     </Card>
   );
 }

@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { View } from 'react-native';
 import { List, Text } from '../../../../Components';
 import { useTimeFormat } from '../../../../Hooks/useTimeFormat';
 import { LookProvider } from '../../../../Theme';
 import EventCard from '../EventCard/EventCard';
+import useStyles from './EventCardsStyles';
 
 const keyOf = ({ id }) => id;
 const typeOf = ({ heads }) => (heads ? 'month' : 'event');
 
-function EventRow({ row, lodge, named, ...card }) {
+function EventRow({ row, lodge, named, isFirst, action, ...card }) {
+  const styles = useStyles();
   const times = useTimeFormat(lodge.timeZone);
   if (row.heads) {
     return (
-      <Text heading variant="lead" tone="secondary">
-        {times.month(row.heads.startAt)}
-      </Text>
+      <View style={action ? styles.monthWithAction : !isFirst && styles.month}>
+        <Text heading variant="lead">
+          {times.month(row.heads.startAt)}
+        </Text>
+        {action}
+      </View>
     );
   }
   if (!named) return <EventCard event={row} times={times} {...card} />;
@@ -31,8 +37,11 @@ function EventRow({ row, lodge, named, ...card }) {
   );
 }
 
-/** `rows` are events and their month headings. With `named` each card shows whose it is. */
-export default function EventCards({ rows, now, lodgeOf, clashOf, named, ...list }) {
+/**
+ * `rows` are events and their month headings, and `topAction` goes beside the first heading.
+ * With `named` each card shows whose it is.
+ */
+export default function EventCards({ rows, now, lodgeOf, clashOf, named, topAction, ...list }) {
   const navigation = useNavigation();
   const open = useCallback(
     ({ id, lodgeId }) => navigation.navigate('EventDetail', { eventId: id, lodgeId }),
@@ -44,11 +53,13 @@ export default function EventCards({ rows, now, lodgeOf, clashOf, named, ...list
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <EventRow
           row={item}
           lodge={lodgeOf(item.heads ?? item)}
           named={named}
+          isFirst={index === 0}
+          action={index === 0 && topAction}
           now={now}
           clash={clashOf?.(item)}
           onOpen={open}

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-import { IconButton, IconDisc, Pill, Row } from '../../../../Components';
-import { UNSENT_PILL } from '../../../../Helpers/events/wording';
+import { Button, Cluster, Fact, IconDisc, Row } from '../../../../Components';
+import { NOT_SENT } from '../../../../Helpers/events/wording';
 import useStyles from './GuestsStyles';
 
 function mealInWords({ dining, dietaryNeeds }) {
@@ -10,31 +9,32 @@ function mealInWords({ dining, dietaryNeeds }) {
 
 export default function GuestRow({ guest, place, event, isSaved, closed, onEdit, onRemove }) {
   const styles = useStyles();
-  const tone = place > event.guestAllowance ? 'warning' : 'primary';
+  const named = (title) => ({
+    title,
+    label: `${title} ${guest.name}`,
+    disabled: closed,
+    compact: true,
+  });
   return (
     <Row
       title={guest.name}
       subtitle={event.hasMeal ? mealInWords(guest) : undefined}
-      leading={<IconDisc text={String(place)} size={32} tone={tone} />}
-      trailing={
-        <View style={styles.actions}>
-          <IconButton
-            icon="create-outline"
-            label={`Edit ${guest.name}`}
-            disabled={closed}
-            onPress={onEdit}
-          />
-          <IconButton
-            icon="trash-outline"
-            tone="error"
-            label={`Remove ${guest.name}`}
-            disabled={closed}
-            onPress={onRemove}
-          />
-        </View>
-      }
+      leading={<IconDisc text={String(place)} size={32} />}
     >
-      {!isSaved && <Pill {...UNSENT_PILL} />}
+      {place > event.guestAllowance && (
+        <Fact icon="people-outline" tone="warning">
+          Over the allowance
+        </Fact>
+      )}
+      {!isSaved && (
+        <Fact icon="cloud-upload-outline" tone="warning">
+          {NOT_SENT}
+        </Fact>
+      )}
+      <Cluster fill>
+        <Button {...named('Edit')} kind="plain" style={styles.action} onPress={onEdit} />
+        <Button {...named('Remove')} kind="plain" style={styles.action} onPress={onRemove} />
+      </Cluster>
     </Row>
   );
 }

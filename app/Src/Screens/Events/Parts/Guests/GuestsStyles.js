@@ -1,7 +1,7 @@
 import { makeStyles } from '../../../../Theme';
 
 export default makeStyles(({ colors, space, radius, touch }) => ({
-  actions: { flexDirection: 'row' },
+  action: { marginTop: space.xs, backgroundColor: colors.tint },
   offer: {
     maxWidth: '100%',
     minHeight: touch,

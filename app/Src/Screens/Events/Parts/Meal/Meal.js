@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { Pill, Row, RowGroup, Section } from '../../../../Components';
+import { Row, RowGroup, Section } from '../../../../Components';
 import { dietaryForm } from '../../../../Helpers/events/dinerForms';
-import { sameDiner } from '../../../../Helpers/events/replies';
-import { UNSENT_PILL } from '../../../../Helpers/events/wording';
 import { replyActions } from '../../../../Hooks/events/replyActions';
 import FormDialog from '../FormDialog/FormDialog';
 import { DietaryField, DiningChoice } from './MealFields';
 
-export default function Meal({ event, mine: { reply, saved }, closed }) {
+export default function Meal({ event, reply, closed }) {
   const { setDining, setDietaryNeeds } = replyActions(event);
   const [editing, setEditing] = useState(false);
 
@@ -24,7 +22,6 @@ export default function Meal({ event, mine: { reply, saved }, closed }) {
           />
         </RowGroup>
       )}
-      {!sameDiner(reply, saved) && <Pill {...UNSENT_PILL} />}
       {editing && (
         <FormDialog
           title="Your dietary needs"
