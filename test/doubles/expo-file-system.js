@@ -146,6 +146,18 @@ export class Directory extends Entry {
     ];
   }
 
+  rename(name) {
+    const renamed = new Directory(this, '..', name);
+    const files = this.list();
+    renamed.create();
+    for (const file of files) {
+      disk.files.set(new File(renamed, file.name).path, disk.files.get(file.path));
+      disk.files.delete(file.path);
+    }
+    disk.folders.delete(this.path);
+    this.path = renamed.path;
+  }
+
   delete() {
     this.list().forEach((entry) => entry.delete());
     hardware.write();

@@ -59,6 +59,8 @@ export async function createLodgeFolder(lodgeId) {
 
 export const hasLodgeFolder = async (lodgeId) => folderOf(lodgeId).exists;
 
+export const renameLodgeFolder = async (id, newId) => folderOf(id).rename(folderOf(newId).name);
+
 export const deleteLodgeFolder = async (lodgeId) => deleteIfThere(folderOf(lodgeId));
 
 export async function listFiles(lodgeId) {

@@ -24,7 +24,7 @@ export const newUnwrapKeys = () => newKeyPair(UNWRAPPING, ['deriveBits']);
 
 export async function signWith(privateKey, bytes) {
   const key = await importKey('pkcs8', privateKey, SIGNING, ['sign']);
-  return Buffer.from(await crypto.subtle.sign({ name: 'ECDSA', hash: 'SHA-256' }, key, bytes));
+  return new Uint8Array(await crypto.subtle.sign({ name: 'ECDSA', hash: 'SHA-256' }, key, bytes));
 }
 
 export const importUnwrapKeys = async ({ publicKey, privateKey }) => ({

@@ -51,6 +51,9 @@ export const unwrapKeys = shelf('unwrap', FOREGROUND);
 /** By lodge: the sealed session token, and each wrapped copy of the vault key. */
 export const storedSessions = shelf('session', FOREGROUND);
 
+/** By licence: `{ lodgeId, signing, unwrap }` of a member who gave way to another. */
+export const keysSetAside = shelf('set-aside', BACKGROUND);
+
 /** By licence: what it takes to tell a lodge that this phone has wiped it. */
 export const farewells = shelf('farewell', BACKGROUND);
 

@@ -1,5 +1,6 @@
 import { onAppState } from '../Device/appState';
 import { newId } from '../Device/crypto';
+import { ignoreFailure } from '../Helpers/failures';
 import { installNamed } from '../Store/install';
 import { appStarted } from '../Store/sessions';
 import { loadState, saveState, store } from '../Store/store';
@@ -12,6 +13,7 @@ import { settlePasswordChanges } from './session/changePassword';
 import { sendFarewells } from './session/farewells';
 import { startAutoLock } from './session/lock';
 import { recoverStorage } from './session/recoverStorage';
+import { discardRevokedSetAside } from './session/setAside';
 import { resumeLockedOutSignIn } from './session/signInFlow';
 import { checkStatus } from './status';
 import { syncLodge } from './sync';
@@ -21,6 +23,7 @@ function contactLodges() {
   for (const { lodgeId } of allMemberships()) {
     if (isOpen(lodgeId)) syncLodge(lodgeId);
     else checkStatus(lodgeId);
+    discardRevokedSetAside(lodgeId).catch(ignoreFailure);
   }
 }
 

@@ -11,7 +11,8 @@ const sensor = () => ({
 const setBiometrics = (changes) =>
   localStorage.setItem('biometrics', JSON.stringify({ ...sensor(), ...changes }));
 
-function askMember() {
+async function askMember() {
+  if (sensor().answer === 'wait') await new Promise(() => {});
   if (sensor().answer !== 'accept') throw new PhoneProblem('biometrics-refused');
 }
 
@@ -21,12 +22,12 @@ export const deleteBiometricKey = async () => setBiometrics({ key: null });
 
 export async function readBiometricKey() {
   if (!sensor().key) return null;
-  askMember();
+  await askMember();
   return Uint8Array.from(sensor().key);
 }
 
 export async function writeBiometricKey(key) {
-  askMember();
+  await askMember();
   setBiometrics({ key: [...key] });
 }
 

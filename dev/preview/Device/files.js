@@ -44,6 +44,12 @@ export async function listFiles(lodgeId) {
   return names.filter((name) => !name.endsWith('.crswap'));
 }
 
+export async function renameLodgeFolder(id, newId) {
+  const folder = await createLodgeFolder(newId);
+  for (const name of await listFiles(id)) await (await handleOf(id, name)).move(folder);
+  await deleteLodgeFolder(id);
+}
+
 export const readFile = async (lodgeId, name) => bytesOf(await fileOf(lodgeId, name));
 
 export const readRange = async (lodgeId, name, offset, length) =>

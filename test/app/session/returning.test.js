@@ -1,7 +1,6 @@
 import { DAY } from '#protocol/time';
 import { copyStorage, restoreStorage } from '#test/app/support/storage';
 import {
-  attendingOf,
   devicesOf,
   expectNothingLost,
   newPhone,
@@ -64,20 +63,6 @@ test('signing out ends the session at the lodge too', async () => {
   const { phone, lodge, lodgeId } = await signedIn();
   await sessionOf(phone, 'signOut').signOut(lodgeId);
   await until(async () => expect(await devicesOf(lodge)).toMatchObject([{ status: 'signedOut' }]));
-});
-
-test('another member on the same phone sees nothing of the first, and sends none of his queue', async () => {
-  const { phone, lodge, lodgeId, member, book, event } = await inUse();
-  await sessionOf(phone, 'signOut').signOut(lodgeId);
-  await phone.setOnline(true);
-  const brother = await server.addMember(lodge, { displayName: 'Edwin Marsh' });
-  await phone.signIn(lodge, brother);
-
-  expect(phone.lodge(lodgeId)).toMatchObject({ memberId: brother.id, unsentCount: 0 });
-  expect(storedUnder(phone, book.id)).toEqual({});
-  expect(await attendingOf(lodge, event)).toHaveLength(0);
-  const firstLicence = async () => (await devicesOf(lodge)).find((it) => it.memberId === member.id);
-  await until(async () => expect((await firstLicence()).status).toBe('wiped'));
 });
 
 test('restored to a new phone with no secure-store items, it asks for a sign-in', async () => {

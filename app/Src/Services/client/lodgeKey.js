@@ -1,5 +1,5 @@
 import { compactVerify } from 'jose/jws/compact/verify';
-import { LODGE_KEY_ALGORITHM } from '#protocol/signing';
+import { LODGE_KEY_ALGORITHM, VERDICT_TYPE } from '#protocol/signing';
 import { toText } from '../../Helpers/bytes';
 
 /** The claims of a JWS, if the pinned key signed it as this type with these values. Else null. */
@@ -10,3 +10,7 @@ export async function signedByLodge({ signingKey }, jws, type, expected) {
   const claims = JSON.parse(toText(verified.payload));
   return Object.entries(expected).every(([name, value]) => claims[name] === value) ? claims : null;
 }
+
+/** A refusal's verdict, if the lodge signed it for this licence and the very request it answers. */
+export const verdictIn = ({ kind, nonce, facts }, lodge, licenceId) =>
+  signedByLodge(lodge, facts.verdict, VERDICT_TYPE, { kind, nonce, licenceId });

@@ -1,10 +1,10 @@
 import { Problem } from '#protocol/problem';
-import { SIGN_OUT_REASONS, VERDICT_KINDS, VERDICT_TYPE } from '#protocol/signing';
+import { SIGN_OUT_REASONS, VERDICT_KINDS } from '#protocol/signing';
 import { Unreachable } from '../../Helpers/failures';
 import { isStillSignedIn, membershipOf, updateMembership } from '../memberships';
 import { endSession } from '../session/endSession';
 import { wipeRevokedLodge } from '../session/wipe';
-import { signedByLodge } from './lodgeKey';
+import { verdictIn } from './lodgeKey';
 
 const WAY_BACK = 'Sign out of this lodge, then sign in again.';
 
@@ -20,18 +20,14 @@ async function carryOut(membership, { kind, message }) {
   }
 }
 
-/**
- * Signs out or wipes, but only on a refusal that the lodge signed for this licence and this very
- * request. Returns the error that the caller should see.
- */
+/** Signs out or wipes, but only on a true verdict. Returns the error that the caller should see. */
 export async function heedRefusal(membership, error) {
-  const { kind, nonce, facts } = error;
+  const { kind } = error;
   if (kind === 'unknown-licence')
     return new Problem(kind, { detail: `${error.message} ${WAY_BACK}` });
   if (!VERDICT_KINDS.includes(kind)) return error;
 
-  const expected = { kind, nonce, licenceId: membership.licenceId };
-  const verdict = await signedByLodge(membership, facts.verdict, VERDICT_TYPE, expected);
+  const verdict = await verdictIn(error, membership, membership.licenceId);
   if (!verdict) return new Unreachable('intercepted');
 
   const { reason } = verdict;

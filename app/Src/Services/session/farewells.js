@@ -8,6 +8,9 @@ const GIVE_UP_LICENCE = { method: 'DELETE', path: '/licence' };
 
 const mutex = new Mutex();
 
+export const planFarewell = ({ lodgeId, apiBase }, keys, revoked = false) =>
+  farewells.write(keys.licenceId, { lodge: { lodgeId, apiBase }, keys, revoked });
+
 async function sendFarewell(licenceId) {
   const farewell = await farewells.read(licenceId);
   if (farewell) {

@@ -1,8 +1,7 @@
 import { isId } from '#protocol/ids';
 import { LICENCE_TYPE } from '#protocol/signing';
-import { createLodgeFolder, deleteFile, listFiles } from '../../Device/files';
+import { deleteFile, listFiles } from '../../Device/files';
 import { phoneIdentity } from '../../Device/identity';
-import { newSigningKeys, newUnwrapKeys } from '../../Device/keys';
 import { fromBase64Url } from '../../Helpers/bytes';
 import { PhoneProblem } from '../../Helpers/failures';
 import { membershipStored } from '../../Store/lodges';
@@ -10,28 +9,15 @@ import { store } from '../../Store/store';
 import { signedByLodge } from '../client/lodgeKey';
 import { send } from '../client/send';
 import { clockOffsetOf, lodgeNow } from '../clock';
-import { signingKeys, unwrapKeys } from '../keychain';
+import { signingKeys } from '../keychain';
 import { membershipOf } from '../memberships';
 import { unsealRecords } from '../records';
+import { deviceKeysFor } from './deviceKeys';
 import { lockLodge } from './lock';
 import { openLodge } from './openLodge';
 import { storeSession } from './storedSession';
 import { switchLodge } from './switchLodge';
-import { emptyMembership, wipeForNewKeys } from './wipe';
-
-// Stored before they are used, so that a retry after a lost reply or a kill gets the same licence.
-async function keysFor(lodgeId, memberId) {
-  const held = { signing: await signingKeys.read(lodgeId), unwrap: await unwrapKeys.read(lodgeId) };
-  if (held.signing?.memberId === memberId && held.unwrap) return held;
-  if (held.signing || membershipOf(lodgeId)?.licenceId) await wipeForNewKeys(lodgeId);
-
-  const signing = { ...(await newSigningKeys()), memberId };
-  const unwrap = await newUnwrapKeys();
-  await createLodgeFolder(lodgeId);
-  await unwrapKeys.write(lodgeId, unwrap);
-  await signingKeys.write(lodgeId, signing);
-  return { signing, unwrap };
-}
+import { emptyMembership } from './wipe';
 
 async function requestLicence({ lodge, challengeId, memberId }, { signing, unwrap }) {
   const devicePublicKey = signing.publicKey;
@@ -57,7 +43,7 @@ async function deleteAllFiles(lodgeId) {
 /** Gets this phone's licence, checks it against the pinned key, and stores what unlocks the lodge. */
 export async function obtainLicence(flow, password) {
   const { lodgeId } = flow.lodge;
-  const keys = await keysFor(lodgeId, flow.memberId);
+  const keys = await deviceKeysFor(lodgeId, flow.memberId);
   const { licenceId, licenceToken, sessionToken, ...grant } = await requestLicence(flow, keys);
   const vaultKey = fromBase64Url(grant.vaultKey);
 

@@ -19,7 +19,7 @@ export function lockLodge(lodgeId) {
   announce('closed', lodgeId);
 }
 
-export const lockAll = () => openLodgeIds().forEach(lockLodge);
+const lockAll = () => openLodgeIds().forEach(lockLodge);
 
 /** Asks for a sign-in after 14 days without contact. It deletes nothing: the clock may be wrong. */
 export function lockIfIdle(lodgeId) {

@@ -1,6 +1,6 @@
 import { hasLodgeFolder } from '../../Device/files';
 import { KEYS_MISSING } from '../../Helpers/signedOutReasons';
-import { signingKeys, storedSessions, unwrapKeys } from '../keychain';
+import { keysSetAside, signingKeys, storedSessions, unwrapKeys } from '../keychain';
 import { allMemberships, membershipOf } from '../memberships';
 import { dropUnusedBiometricKey, endSession } from './endSession';
 import { finishWipe } from './wipe';
@@ -26,6 +26,6 @@ async function signOutIfKeyless({ lodgeId }) {
  */
 export async function recoverStorage() {
   await Promise.allSettled(allMemberships().map(({ lodgeId }) => finishWipe(lodgeId)));
-  await Promise.allSettled(LODGE_SHELVES.map(purgeLeftovers));
+  await Promise.allSettled([...LODGE_SHELVES, keysSetAside].map(purgeLeftovers));
   await Promise.allSettled([...allMemberships().map(signOutIfKeyless), dropUnusedBiometricKey()]);
 }

@@ -9,8 +9,9 @@ import { newLodgeMutex } from '../lodgeMutex';
 import { membershipOf, updateMembership } from '../memberships';
 import { betweenRecordWrites } from '../records';
 import { dropUnusedBiometricKey } from './endSession';
-import { sendFarewells } from './farewells';
+import { planFarewell, sendFarewells } from './farewells';
 import { lockLodge } from './lock';
+import { discardAllSetAside } from './setAside';
 import { currentFlow, endSignIn } from './signInFlow';
 import { switchLodge } from './switchLodge';
 
@@ -29,12 +30,10 @@ export const emptyMembership = (lodge, status) => ({
   newRoutes: [],
 });
 
-async function retireSigningKeys({ lodgeId, apiBase }, revoked) {
-  const keys = await signingKeys.read(lodgeId);
-  if (keys?.licenceId) {
-    await farewells.write(keys.licenceId, { lodge: { lodgeId, apiBase }, keys, revoked });
-  }
-  await signingKeys.delete(lodgeId);
+async function retireSigningKeys(membership) {
+  const keys = await signingKeys.read(membership.lodgeId);
+  if (keys?.licenceId) await planFarewell(membership, keys, membership.status === 'revoked');
+  await signingKeys.delete(membership.lodgeId);
 }
 
 /** Every step can be done twice, so a wipe that a kill cut short is simply run again. */
@@ -48,7 +47,8 @@ export const finishWipe = (lodgeId) =>
     await dropUnusedBiometricKey();
     await announce('wiping', lodgeId);
     await betweenRecordWrites(lodgeId, () => deleteLodgeFolder(lodgeId));
-    await retireSigningKeys(membership, membership.status === 'revoked');
+    if (membership.wiping !== 'replaced') await discardAllSetAside(membership);
+    await retireSigningKeys(membership);
 
     const { wiping, status } = membershipOf(lodgeId);
     store.dispatch(lockoutEnded(lodgeId));
