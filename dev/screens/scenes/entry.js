@@ -119,6 +119,16 @@ export default {
     await shot('lockout-after-restart');
   },
 
+  async 'a code that cannot be sent'({ server, phone, shot, addSampleLodge }) {
+    const lodge = await addSampleLodge();
+    const member = await server.addMember(lodge, { factor: 'email' });
+    await activate(phone, lodge);
+    await server.setMailDown(true);
+    await enterCredentials(phone, member);
+    await phone.see('could not be sent').finally(() => server.setMailDown(false));
+    await shot('code-not-sent');
+  },
+
   async 'coming back'({ server, phone, shot, addSampleLodge }) {
     const lodge = await addSampleLodge();
     const member = await server.addMember(lodge, CONTACTS);
