@@ -122,3 +122,14 @@ test('a gateway’s error that quotes the message leaves no code in the log', as
   assert.match(server.log(), /Could not send: \[code\]/);
   assert.ok(!server.log().includes(send.mock.calls[0].arguments[0].text));
 });
+
+test('mail goes without TLS only to a server that is named as this machine', async (t) => {
+  const { CABLETOW_SMTP_URL } = server.env;
+  t.after(() => server.restart({ CABLETOW_SMTP_URL }));
+  // The same local mail server, under a spelling that counts as another host.
+  const elsewhere = CABLETOW_SMTP_URL.replace('127.0.0.1', '[::ffff:127.0.0.1]');
+  const message = { to: 'arthur@lodge.example', subject: 'A code', text: '123456' };
+
+  await server.restart({ CABLETOW_SMTP_URL: elsewhere });
+  await assert.rejects(server.app.mail.send(message), { code: 'ETLS' });
+});

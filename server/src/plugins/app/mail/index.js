@@ -1,6 +1,10 @@
 import fastifyPlugin from 'fastify-plugin';
 import { SECOND } from '#protocol/time';
 
+// Mail carries sign-in codes and temporary passwords, so it never leaves this machine in clear.
+const needsTls = (smtpUrl) =>
+  !['localhost', '127.0.0.1', '[::1]'].includes(new URL(smtpUrl).hostname);
+
 async function connect({ smtpUrl, mailFrom }) {
   const { default: nodemailer } = await import('nodemailer');
   const patience = {
@@ -9,7 +13,8 @@ async function connect({ smtpUrl, mailFrom }) {
     greetingTimeout: 8 * SECOND,
     socketTimeout: 30 * SECOND,
   };
-  return nodemailer.createTransport({ url: smtpUrl, ...patience }, { from: mailFrom });
+  const connection = { url: smtpUrl, requireTLS: needsTls(smtpUrl), ...patience };
+  return nodemailer.createTransport(connection, { from: mailFrom });
 }
 
 async function mail(app) {
