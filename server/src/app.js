@@ -1,6 +1,7 @@
 import path from 'node:path';
 import autoload from '@fastify/autoload';
 import Fastify, { LogController } from 'fastify';
+import { MINUTE } from '#protocol/time';
 import { requireDataFolder } from './data-folder.js';
 import { MAX_BODY_BYTES, replyWithProblem } from './problem-replies.js';
 
@@ -19,6 +20,8 @@ export async function buildCore(settings, { logStream } = {}) {
     logger: { level: settings.logLevel, stream: logStream },
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    // Long enough for the largest upload on a slow line.
+    requestTimeout: 30 * MINUTE,
     trustProxy: settings.trustProxy,
     exposeHeadRoutes: false,
     frameworkErrors: replyWithProblem,
