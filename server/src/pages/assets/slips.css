@@ -80,6 +80,6 @@
   }
 
   .slip dt {
-    flex-basis: 55mm;
+    flex-basis: 60mm;
   }
 }

@@ -30,13 +30,10 @@ export const lettersOf = (text) =>
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 
-function positionsOf(patterns, cells) {
-  const readings = [(cell) => cell, (cell) => cell.split('(')[0]];
+function positionsOf(patterns, readings) {
   for (const pattern of patterns) {
-    for (const read of readings) {
-      const found = cells.flatMap((cell, index) =>
-        pattern.test(lettersOf(read(cell))) ? index : [],
-      );
+    for (const headings of readings) {
+      const found = headings.flatMap((heading, index) => (pattern.test(heading) ? index : []));
       if (found.length > 0) return found;
     }
   }
@@ -44,8 +41,10 @@ function positionsOf(patterns, cells) {
 }
 
 function asHeader({ number, cells }) {
+  // "Forename(s)" is read whole, and "Degree (1 to 3)" up to its bracket.
+  const readings = [cells.map(lettersOf), cells.map((cell) => lettersOf(cell.split('(')[0]))];
   const found = Object.entries(HEADINGS)
-    .map(([column, patterns]) => [column, positionsOf(patterns, cells)])
+    .map(([column, patterns]) => [column, positionsOf(patterns, readings)])
     .filter(([, positions]) => positions.length > 0);
   return { number, cells, positions: Object.fromEntries(found), headingCount: found.length };
 }

@@ -11,3 +11,6 @@ export const refuseRoll = (...messages) =>
 
 export const rollTooLarge = () =>
   refuseRoll(`The file is over the limit of ${MAX_ROLL_MEGABYTES} MB for a roll.`);
+
+export const tooManyRows = () =>
+  refuseRoll(`The file has more than the limit of ${MAX_ROLL_ROWS} rows. Split it in two.`);

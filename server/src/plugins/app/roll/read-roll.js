@@ -2,7 +2,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { quoted } from './cells.js';
 import { doubledHeadings, findHeader, unusedHeadings } from './columns.js';
 import { readCsv } from './csv.js';
-import { MAX_ROLL_BYTES, MAX_ROLL_ROWS, refuseRoll, rollTooLarge } from './limits.js';
+import { MAX_ROLL_BYTES, MAX_ROLL_ROWS, refuseRoll, rollTooLarge, tooManyRows } from './limits.js';
 import { readRow } from './rows.js';
 import { readWorkbook } from './workbook.js';
 
@@ -50,9 +50,7 @@ export async function readRoll(bytes) {
   if (bytes.length > MAX_ROLL_BYTES) throw rollTooLarge();
 
   const { rows, header } = chooseSheet(await sheetsOf(bytes));
-  if (rows.length > MAX_ROLL_ROWS) {
-    throw refuseRoll(`The file has more than the limit of ${MAX_ROLL_ROWS} rows. Split it in two.`);
-  }
+  if (rows.length > MAX_ROLL_ROWS) throw tooManyRows();
   const [doubled] = doubledHeadings(header);
   if (doubled) {
     const names = doubled.slice(0, 2).map(quoted).join(' and ');

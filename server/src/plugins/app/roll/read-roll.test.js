@@ -143,6 +143,8 @@ const UNREADABLE_FILES = [
   [`${HEADER},Note\n${ARTHUR},"Art\n${JOSE},\n${ARTHUR},"Pell"`, /Row 2: a quotation mark/],
   ['%PDF-1.7\n', /The file is a PDF/],
   [`${HEADER}\n${`${JOSE}\n`.repeat(5000)}`, /limit of 5000 rows/],
+  [`Name\n${',\n'.repeat(500_000)}`, /than the limit of 5000 rows/],
+  [`Name\n${','.repeat(500_000)}`, /Row 2 is over the limit of 64 KB/],
   ['x'.repeat(2 * 1024 * 1024 + 1), /limit of 2 MB/],
 ];
 

@@ -3,6 +3,8 @@ import { unzipSync } from 'fflate';
 import readSheets from 'read-excel-file/universal';
 import { MAX_ROLL_COLUMNS, MAX_ROLL_ROWS, MAX_UNPACKED_MEGABYTES } from './limits.js';
 
+const MAX_BYTES = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
+
 function unpackedSize() {
   let total = 0;
   unzipSync(bytes, {
@@ -26,11 +28,19 @@ const filledRows = (data) =>
     )
     .slice(0, MAX_ROLL_ROWS + 1);
 
-if (unpackedSize() > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
-  parentPort.postMessage({ tooLarge: true });
-} else {
-  const sheets = await readSheets(bytes);
-  parentPort.postMessage({
-    sheets: sheets.map(({ sheet, data }) => ({ name: sheet, rows: filledRows(data) })),
-  });
+// Any number of cells can share one stored text, so their size is counted again.
+const textLength = (sheets) =>
+  sheets
+    .flatMap(({ rows }) => rows.flatMap(({ cells }) => cells))
+    .reduce((total, { length }) => total + length, 0);
+
+async function read() {
+  if (unpackedSize() > MAX_BYTES) return { tooLarge: true };
+  const sheets = (await readSheets(bytes)).map(({ sheet, data }) => ({
+    name: sheet,
+    rows: filledRows(data),
+  }));
+  return textLength(sheets) > MAX_BYTES ? { tooLarge: true } : { sheets };
 }
+
+parentPort.postMessage(await read());
