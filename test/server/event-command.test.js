@@ -32,7 +32,7 @@ test('the command publishes, lists, counts and cancels an event', async () => {
   assert.match(await cabletow.ok(...event('attendance', id)), /Members 0, guests 0, dining 0/);
   assert.match(await cabletow.ok(...event('attendance', id, '--csv')), /^\ufeffName,Guest of/);
   await cabletow.ok(...event('cancel', id, '--reason=Snow'));
-  assert.match(await cabletow.ok(...event('list')), /Soirée \(cancelled\)/);
+  assert.match(await cabletow.ok(...event('list')), /Soirée +cancelled/);
 });
 
 test('the command refuses a date that could be read two ways', async () => {

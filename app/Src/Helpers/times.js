@@ -57,6 +57,12 @@ export function timeWording({ phoneZone, lodgeZone = phoneZone, twelveHour }) {
       return `${dayOf(wall)}, ${timeOf(wall)}`;
     },
 
+    /** As on the leaf of a desk calendar. */
+    leaf(at) {
+      const { day, month } = inLodge(at);
+      return { day, month: MONTHS[month - 1].slice(0, 3) };
+    },
+
     month(at) {
       const { month, year } = inLodge(at);
       return `${MONTHS[month - 1]} ${year}`;

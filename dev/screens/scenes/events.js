@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '#protocol/time';
+import { unlock } from '#test/browser/support/entry';
 import { fromNow, guestsNamed, secretaryOf } from '#test/support/event-fixtures';
 
 const LONG_TITLE =
@@ -10,7 +11,7 @@ const card = ({ title }) => new RegExp(`^(Meeting|Social|Installation|Other) .*$
 
 async function arrive({ server, phone, addSampleLodge }, options) {
   const lodge = await addSampleLodge(options);
-  const member = await server.addMember(lodge, { degree: 2 });
+  const member = await server.addMember(lodge, { degree: 2, password: `key to ${lodge.name}` });
   await phone.signIn(lodge, member);
   const sync = () => phone.control('sync', lodge.lodgeId);
   return { lodge, member, sync, secretary: secretaryOf(server, lodge) };
@@ -110,6 +111,12 @@ export default {
     await visit(scene, underWay, 'Tell the Secretary', 'detail-closed');
     await visit(scene, moved, 'The lodge has changed this event', 'detail-changed');
     await visit(scene, cancelled, 'This event is cancelled', 'detail-cancelled');
+
+    await scene.phone.press(card(moved));
+    await secretary.edit(moved, { minDegree: 3 });
+    await sync();
+    await scene.phone.see('This item is no longer available');
+    await scene.shot('detail-gone');
   },
 
   async 'with no signal'(scene) {
@@ -149,7 +156,7 @@ export default {
   async 'in two lodges, from abroad'(scene) {
     const phone = await scene.openPhone({ timeZone: 'America/New_York', locale: 'en-US' });
     const { lodge } = await arrive({ ...scene, phone }, { sample: 1 });
-    const { secretary, sync } = await arrive({ ...scene, phone });
+    const { member, secretary, sync } = await arrive({ ...scene, phone });
     const day = dateIn(5);
     await secretary.publish({ startAt: `${day} 18:30` });
     await secretaryOf(scene.server, lodge).publish({
@@ -162,6 +169,12 @@ export default {
     await phone.press('All my lodges');
     await phone.see('Clashes with');
     await scene.shot('agenda', { phone });
+
+    await phone.relaunch();
+    await unlock(phone, member);
+    await phone.press('All my lodges');
+    await phone.see('is locked');
+    await scene.shot('agenda-locked', { phone });
   },
 
   async 'before the first list arrives'({ server, phone, page, shot, addSampleLodge }) {

@@ -1,7 +1,9 @@
 import { Platform } from 'react-native';
 import { DAY, HOUR, SECOND } from '#protocol/time';
 import { gone, press, see, type } from '#test/app/support/journeys';
+import { server } from '#test/app/support/server';
 import { until } from '#test/app/support/until';
+import { publisherOf } from '#test/support/documents';
 import { fromNow } from '#test/support/event-fixtures';
 import { invited } from './support/lodge';
 import { addGuest, attendFromList, button, openEvent, seeSaved } from './support/screens';
@@ -73,7 +75,7 @@ test('guests are checked, corrected and removed, and go when he cancels', async 
   await press(phone, 'Save');
   await gone(phone, 'Edit guest');
   await press(phone, "Remove Pat O'Neill");
-  await press(phone, 'Remove');
+  await press(phone, 'Yes, remove');
   await see(phone, '1 of 2 places remaining');
   await seeSaved(phone);
   expect(await booked()).toEqual(['attending', 'Ann Lee']);
@@ -126,4 +128,14 @@ test('the place opens the map app, and an event with no allowance has no guest s
   await press(phone, /Open in maps/);
   const app = Platform.OS === 'ios' ? 'https://maps.apple.com/' : 'geo:0,0';
   expect(phone.state('expo-linking').opened).toEqual([`${app}?q=Rose%20%26%20Crown%20%232`]);
+});
+
+test('an event opens its summons', async () => {
+  const { phone, event, lodge, secretary, sync } = await invited();
+  const summons = await publisherOf(server, lodge).file({ title: 'March summons' });
+  await secretary.edit(event, { summonsFileId: summons.id });
+  await sync();
+  await openEvent(phone, event);
+  await press(phone, /^Read the summons/);
+  await see(phone, 'PDF “March summons” at page 1');
 });

@@ -34,14 +34,16 @@ const noteEntry = (lodgeId, eventId, entry) =>
     entry ? { ...others, [eventId]: entry } : others,
   );
 
-function findNear(lodgeId, eventId, { startDate }) {
-  const start = Date.parse(startDate);
-  return findCalendarEntries(markOf(lodgeId, eventId), start - NEARBY, start + NEARBY);
+// Another phone that shares the calendar may have moved the entry already.
+function findNear(lodgeId, eventId, ...entries) {
+  const starts = entries.map(({ startDate }) => Date.parse(startDate));
+  const [from, to] = [Math.min(...starts) - NEARBY, Math.max(...starts) + NEARBY];
+  return findCalendarEntries(markOf(lodgeId, eventId), from, to);
 }
 
 /** Deletes the entry if `wanted` is null. One that he has deleted himself stays deleted. */
 async function rewrite(lodgeId, eventId, written, wanted) {
-  const found = await findNear(lodgeId, eventId, written);
+  const found = await findNear(lodgeId, eventId, written, wanted ?? written);
   const { notes, ...details } = wanted ?? {};
   for (const entry of found) await (wanted ? entry.update(details) : entry.delete());
   await noteEntry(lodgeId, eventId, found.length > 0 ? wanted : null);

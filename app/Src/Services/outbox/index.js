@@ -1,10 +1,9 @@
 import { newId } from '../../Device/crypto';
 import { lodgeNow } from '../clock';
 import { onLodge } from '../lifecycle';
-import { updateMembership } from '../memberships';
 import { syncLodge } from '../sync';
 import { latestAbout, withEntry, withoutRefusal } from './queue';
-import { readQueue, updateQueue } from './record';
+import { countUnsent, readQueue, updateQueue } from './record';
 import { sendWaiting, stopRetrying } from './send';
 
 export { addOutboxKind } from './deliver';
@@ -28,9 +27,7 @@ export const dismissRefusal = (lodgeId, id) =>
   updateQueue(lodgeId, (queue) => withoutRefusal(queue, id));
 
 export function startOutbox() {
-  onLodge('opened', (lodgeId) =>
-    updateMembership(lodgeId, { unsentCount: readQueue(lodgeId).waiting.length }),
-  );
+  onLodge('opened', countUnsent);
   onLodge('beforeSync', sendWaiting);
   onLodge('closed', stopRetrying);
   onLodge('wiping', stopRetrying);

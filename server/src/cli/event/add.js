@@ -1,10 +1,11 @@
 import { EVENT_TYPES } from '#protocol/events';
 import { newEvent } from '#server/plugins/app/events/schemas';
+import { lodgeTimes } from '../lodge-times.js';
+import { lodgeSubcommand } from '../subcommands.js';
 import { withLodge } from '../with-core.js';
-import { lodgeTimes } from './lodge-times.js';
 
-export function addAdd(subcommand) {
-  subcommand('add')
+export default function addPublishing(parent) {
+  lodgeSubcommand(parent, 'add')
     .description('publish an event')
     .requiredOption('--title <text>', 'what it is called')
     .requiredOption('--start <time>', 'the lodge’s time (“24 March 2027 6.30pm”) or an ISO instant')

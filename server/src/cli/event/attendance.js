@@ -1,4 +1,5 @@
 import { ATTENDANCE_GROUPS } from '#server/plugins/app/attendance/tally';
+import { lodgeSubcommand } from '../subcommands.js';
 import { withLodge } from '../with-core.js';
 
 // Members type their guests' names, and a terminal would obey control characters in them.
@@ -21,8 +22,8 @@ function printList({ event, totals, ...groups }) {
   }
 }
 
-export function addAttendance(subcommand) {
-  subcommand('attendance <id>')
+export default function addAttendance(parent) {
+  lodgeSubcommand(parent, 'attendance <id>')
     .description('show who is coming, with guests and dietary needs')
     .option('--csv', 'print it for a spreadsheet')
     .option('--json', 'print it as JSON')

@@ -1,8 +1,9 @@
 import { eventCancellation } from '#server/plugins/app/events/schemas';
+import { lodgeSubcommand } from '../subcommands.js';
 import { withLodge } from '../with-core.js';
 
-export function addCancel(subcommand) {
-  subcommand('cancel <id>')
+export default function addCancel(parent) {
+  lodgeSubcommand(parent, 'cancel <id>')
     .description('cancel an event')
     .option('--reason <text>', 'shown to the members')
     .action((id, { lodge, reason }) =>

@@ -39,11 +39,19 @@ export default function EventList({ navigation }) {
   const hasSeveral = useLodges().filter(({ access }) => access !== 'revoked').length > 1;
   useOnwardScreen(lodgeId);
 
-  const linkTo = (screen, look) => (
-    <Button compact {...look} onPress={() => navigation.navigate(screen)} />
+  const linkTo = (screen, title, icon) => (
+    <Button
+      compact
+      kind="plain"
+      title={title}
+      icon={icon}
+      onPress={() => navigation.navigate(screen)}
+    />
   );
-  const pastLink =
-    hasPast && linkTo('PastEvents', { title: 'Past events', icon: 'time-outline', kind: 'plain' });
+  const agendaLink = hasSeveral && linkTo('Agenda', 'All my lodges', 'albums-outline');
+  const pastLink = hasPast && linkTo('PastEvents', 'Past events', 'time-outline');
+  // One link fits beside the first month's heading. The other goes at the foot.
+  const topLink = rows.length > 0 && (agendaLink || pastLink);
   const filters = [
     { value: 'all', label: 'All' },
     { value: 'unanswered', label: 'Needs my reply', count: unansweredCount },
@@ -59,21 +67,24 @@ export default function EventList({ navigation }) {
       header={
         <>
           <Alerts alerts={alerts} />
-          {hasSeveral &&
-            linkTo('Agenda', { title: 'All my lodges', icon: 'albums-outline', kind: 'outline' })}
           {(events.length > 0 || filter !== 'all') && (
             <FilterPills label="Show" options={filters} value={filter} onChange={setFilter} />
           )}
         </>
       }
-      topAction={pastLink}
-      footer={rows.length === 0 && pastLink}
+      topAction={topLink}
+      footer={
+        <>
+          {agendaLink !== topLink && agendaLink}
+          {pastLink !== topLink && pastLink}
+        </>
+      }
       empty={{
         ...WHEN_EMPTY[filter],
         action: filter === 'all' ? { title: 'Check again', onPress: refresh } : undefined,
       }}
       loading={!loaded && !failure}
-      error={loaded ? undefined : failure?.message}
+      error={!loaded && failure && 'Your events have not reached this phone yet.'}
       onRefresh={refresh}
       refreshing={refreshing}
     />

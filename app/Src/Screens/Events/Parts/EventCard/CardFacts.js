@@ -1,4 +1,4 @@
-import { Fact, Text } from '../../../../Components';
+import { Fact } from '../../../../Components';
 import { closesSoon, hasEnded, isUnderWay } from '../../../../Helpers/events/phases';
 import { deadlineInWords, NOT_SENT, SAVED } from '../../../../Helpers/events/wording';
 
@@ -31,11 +31,6 @@ export default function CardFacts(props) {
   const onPhone = times.onPhone(event.startAt);
   return (
     <>
-      <Fact icon="calendar-outline">
-        <Text bold variant="caption" tone={event.cancelled ? 'secondary' : 'default'}>
-          {times.dateTime(event.startAt)}
-        </Text>
-      </Fact>
       {onPhone && <Fact icon="globe-outline">{onPhone}</Fact>}
       {isUnderWay(event, now) && (
         <Fact icon="time-outline" tone="primary">

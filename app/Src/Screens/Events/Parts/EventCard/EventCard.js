@@ -8,6 +8,7 @@ import { useLargeText, useLook } from '../../../../Theme';
 import CardAnswers from './CardAnswers';
 import CardFacts from './CardFacts';
 import CardNotes from './CardNotes';
+import CardTitle from './CardTitle';
 import useStyles from './EventCardStyles';
 
 const UNSENT = { tone: 'warning', icon: 'time' };
@@ -42,16 +43,7 @@ function EventCard({ event, now, times, lodgeName, crestUrl, clash, onOpen }) {
               </Text>
             </View>
           )}
-          <View style={styles.line}>
-            <Text
-              variant="lead"
-              tone={event.cancelled ? 'secondary' : 'default'}
-              style={styles.words}
-            >
-              {event.title}
-            </Text>
-            {!largeText && <Icon name="chevron-forward" size={18} tone="secondary" />}
-          </View>
+          <CardTitle event={event} times={times} />
           <CardFacts event={event} mine={mine} now={now} times={times} />
           <CardNotes event={event} mine={mine} now={now} times={times} clash={clash} />
         </View>

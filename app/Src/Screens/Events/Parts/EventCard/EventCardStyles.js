@@ -16,7 +16,15 @@ export default makeStyles(({ colors, tones, space, radius }) => ({
   standing: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   standingWords: { flexShrink: 1 },
   body: { padding: space.lg, paddingTop: space.md, gap: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.xs },
+  leaf: {
+    minWidth: 52,
+    alignItems: 'center',
+    padding: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
+  },
+  leafMonth: { marginTop: -space.xs },
   words: { flex: 1 },
   notes: {
     marginTop: space.sm,

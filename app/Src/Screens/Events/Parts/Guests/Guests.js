@@ -64,7 +64,7 @@ export default function Guests({ event, mine: { reply, saved }, closed }) {
         visible={removing !== null && !closed}
         title="Remove this guest?"
         message={`${removing?.name} will no longer be expected.`}
-        confirmTitle="Remove"
+        confirmTitle="Yes, remove"
         cancelTitle="Keep"
         onConfirm={remove}
         onCancel={() => setRemoving(null)}
