@@ -66,6 +66,11 @@ export default {
     await shot('password-offline');
     await phone.setOffline(false);
 
+    await phone.page.route('**/auth/password', (route) => route.abort(), { times: 1 });
+    await phone.press('Change password');
+    await phone.see('Your password may have changed');
+    await shot('password-unconfirmed');
+
     const release = await phone.hold('/auth/password');
     await phone.press('Change password');
     await shot('password-sending', { looks: ['light'] });

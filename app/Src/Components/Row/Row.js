@@ -46,7 +46,8 @@ export default function Row({ onPress, label, chevron = true, disabled, ...conte
       disabled={disabled}
       style={[styles.row, disabled && styles.disabled]}
     >
-      <RowContent {...content} />
+      {/* Large text needs the chevron's room, so the title's colour invites the press. */}
+      <RowContent tone={largeText ? 'primary' : undefined} {...content} />
       {chevron && !largeText && <Icon name="chevron-forward" size={18} tone="secondary" />}
     </Touchable>
   );

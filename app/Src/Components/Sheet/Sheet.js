@@ -1,7 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { View } from 'react-native';
+import { useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLook } from '../../Theme';
+import { useCalmMotion, useLook } from '../../Theme';
 import IconButton from '../IconButton/IconButton';
 import Overlay from '../Overlay/Overlay';
 import Text from '../Text/Text';
@@ -19,14 +21,29 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
+// In its own reduced-motion mode the library stops following the content's height.
+function useSlide() {
+  const { motion } = useLook();
+  const duration = useCalmMotion() ? 1 : motion.duration;
+  return useMemo(
+    () => ({ overrideReduceMotion: ReduceMotion.Never, animationConfigs: { duration } }),
+    [duration],
+  );
+}
+
 export default function Sheet({ visible, title, onClose, children }) {
   const { space } = useLook();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const slide = useSlide();
+  const { height, fontScale } = useWindowDimensions();
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose}>
       <BottomSheet
+        // If the window shrinks past its top edge the sheet counts itself closed, so it opens afresh.
+        key={`${height}/${fontScale}`}
+        {...slide}
         enablePanDownToClose
         activeOffsetY={DRAG_AFTER}
         topInset={top + space.xxl}

@@ -27,7 +27,7 @@ export default function SwitchRow({ label, value, onChange, disabled, ...row }) 
           disabled={disabled}
           trackColor={{ false: colors.outline, true: tones.primary.fill }}
           ios_backgroundColor={colors.outline}
-          thumbColor={colors.paper}
+          thumbColor={value ? tones.primary.onFill : colors.paper}
         />
       </View>
     </View>
