@@ -34,6 +34,13 @@ test('the preview, on a server made with the cabletow command', async (t) => {
   const [url] = await preview.read(/The app is at (\S+)/);
   const phone = await openPhone({ browser, url });
 
+  await t.test('serves the app’s own typefaces', async () => {
+    const faces = await phone.page.evaluate(() =>
+      document.fonts.load('16px Poppins_400Regular').then((all) => all.length),
+    );
+    assert.equal(faces, 1);
+  });
+
   await t.test('scales text as a phone does', async () => {
     const fontSize = () =>
       phone.page
