@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { PROJECT_ROOT } from './setup/run-program.js';
 
-export const inRepository = (...parts) => path.join(import.meta.dirname, '..', ...parts);
+export const inRepository = (...parts) => path.join(PROJECT_ROOT, ...parts);
 
 export const filesUnder = (folder) =>
   fs
