@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { PDFDocument } from 'pdf-lib';
 import { newId } from '#server/random';
+import { addBusyLodge } from '#test/server/support/busy-lodge';
 import { pdfTitled } from '#test/support/documents';
 import { startLodgeServer } from '#test/support/lodge-server';
+import { axeFaults } from './support/axe.js';
 import { launchChromium } from './support/chromium.js';
 import { openDesk } from './support/desk.js';
 import { addSampleLodge } from './support/sample-lodge.js';
@@ -166,6 +168,20 @@ test('events, attendance, what is published, feedback and the log', async () => 
   await check('log', 'Published the file “Accounts”');
   await page.goto(`/admin/events/${newId()}`);
   await check('not-found', 'The lodge has no such event.');
+});
+
+test('axe finds nothing on any page in the server’s own route list', async () => {
+  const lodge = await addBusyLodge(server, 'Harbour Light');
+  const { page } = await signedInTo(lodge);
+  const routes = server.app.routeList.filter(
+    ({ method, url, config }) =>
+      config.access === 'page' && method === 'GET' && !/\*|\.csv/.test(url),
+  );
+  assert.ok(routes.length > 40);
+  for (const route of routes) {
+    await page.goto(lodge.pathOf(route));
+    assert.deepEqual([route.url, ...(await axeFaults(page))], [route.url]);
+  }
 });
 
 test('a double click publishes once', async () => {

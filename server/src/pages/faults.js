@@ -13,12 +13,17 @@ function askToSignIn({ cookies }, reply) {
   return goTo(reply.clearCookie(SESSION_COOKIE), { to, warning });
 }
 
+/** An upload that the browser gave up on is no fault of the server. */
+export function logIfOurs(error, { log, raw }) {
+  if (toProblem(error).status >= 500 && !raw.errored) log.error({ err: error }, 'Page failed');
+}
+
 export function showFault(error, request, reply) {
   if (error.code?.startsWith('FST_CSRF')) return reply.code(403).page('fault', STALE_FORM);
 
   const { kind, status, message } = toProblem(error);
   if (kind === 'signed-out') return askToSignIn(request, reply);
-  if (status >= 500) request.log.error({ err: error }, 'Page failed');
+  logIfOurs(error, request);
   const title = kind === 'not-found' ? 'Not found' : 'That did not work';
   return reply.code(status).page('fault', { title, message });
 }

@@ -1,6 +1,7 @@
 import { toProblem } from '#server/problem-replies';
 import { anyText, fields as fieldsOf, id } from '#server/schemas';
 import { goTo } from './cookies.js';
+import { logIfOurs } from './faults.js';
 
 const formBody = { type: 'object', additionalProperties: anyText };
 
@@ -68,6 +69,7 @@ export function addForm(app, url, { template = 'form', schema, describe, submit,
     } catch (error) {
       const problem = toProblem(error);
       if (['server-fault', 'not-found', 'challenge-over'].includes(problem.kind)) throw error;
+      logIfOurs(error, request);
       const refused = { ...form, values: request.body, ...placeRefusal(problem, form.fields) };
       return reply.code(problem.status).page(template, refused);
     }

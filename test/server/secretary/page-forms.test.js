@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
+import http from 'node:http';
 import { after, test } from 'node:test';
+import { setTimeout as delay } from 'node:timers/promises';
 import { MAX_DOCUMENT_BYTES } from '#protocol/content';
 import { bookOf, lineOfChapter, pdfTitled } from '#test/support/documents';
 import { startLodgeServer } from '#test/support/lodge-server';
@@ -103,6 +105,27 @@ test('a missing or oversized file is refused beside its field, and nothing is ke
     assert.ok(html.includes(`id="file-fault">The file ${cause}`), cause);
   }
   assert.deepEqual(fs.readdirSync(app.settings.blobFolder), []);
+});
+
+test('an upload that is cut off publishes nothing', { timeout: 60_000 }, async () => {
+  const form = new FormData();
+  const details = {
+    _csrf: await visitor.csrfToken(),
+    title: 'Half',
+    minDegree: 1,
+    file: new Blob([bookOf(400)]),
+  };
+  for (const [name, value] of Object.entries(details)) form.append(name, value);
+  const encoded = new Response(form);
+  const headers = { ...Object.fromEntries(encoded.headers), cookie: visitor.cookieHeader() };
+  const upload = http.request(`${server.url}/admin/books/new`, { method: 'POST', headers });
+  upload.on('error', () => {}).write(Buffer.from(await encoded.arrayBuffer()).subarray(0, -1000));
+
+  const hasBlob = () => fs.readdirSync(app.settings.blobFolder).length > 0;
+  while (!hasBlob()) await delay(10);
+  upload.destroy();
+  while (hasBlob() && app.books.list(actor).length === 0) await delay(10);
+  assert.deepEqual(app.books.list(actor), []);
 });
 
 test('a notice, a reply to feedback and the lodge’s look reach a member’s phone', async () => {

@@ -12,12 +12,12 @@ function bodyOf(fields) {
 export function newVisitor(server, sessionToken) {
   const cookies = new Map(sessionToken && [[SESSION_COOKIE, sessionToken]]);
   const cookieLines = [];
+  const cookieHeader = () => [...cookies].map((pair) => pair.join('=')).join('; ');
 
   async function request(path, { headers, ...options } = {}) {
-    const cookie = [...cookies].map((pair) => pair.join('=')).join('; ');
     const reply = await fetch(server.url + path, {
       ...options,
-      headers: { cookie, ...headers },
+      headers: { cookie: cookieHeader(), ...headers },
       redirect: 'manual',
     });
     for (const line of reply.headers.getSetCookie()) {
@@ -36,6 +36,7 @@ export function newVisitor(server, sessionToken) {
   return {
     cookies,
     cookieLines,
+    cookieHeader,
     csrfToken,
     get: (path) => request(path),
     post: async (path, fields, headers) =>

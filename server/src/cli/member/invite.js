@@ -44,7 +44,11 @@ export default function addInvite(parent) {
         const ids = names.map((name) => memberNamed(app, actor, name).id);
         const who = { again, memberIds: ids.length > 0 ? ids : undefined };
         if (app.invitations.invitees(actor, who).length === 0 && !options.json) {
-          return console.log('Nobody needs an invitation. To replace unused slips, add --again.');
+          const advice =
+            who.memberIds || again
+              ? 'For a member who has his own password, use "member reset-password".'
+              : 'To replace unused slips, add --again.';
+          return console.log(`Nobody needs an invitation. ${advice}`);
         }
         const invite = options.email ? sendMail : options.out ? saveSlips : printSlips;
         return invite(app, actor, who, options);

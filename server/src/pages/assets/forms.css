@@ -94,7 +94,12 @@ input[autocomplete='one-time-code'] {
 }
 
 [aria-invalid='true'] {
+  --focus: var(--bad);
   border: 2px solid var(--bad);
+}
+
+.field > :focus-visible {
+  outline-offset: -2px;
 }
 
 .fault {
@@ -151,4 +156,16 @@ input[autocomplete='one-time-code'] {
 [aria-busy='true'] button {
   cursor: progress;
   opacity: 0.6;
+}
+
+@media (width <= 30rem) {
+  main .actions,
+  main .actions form,
+  main .actions .button {
+    flex-grow: 1;
+  }
+
+  .actions form {
+    display: flex;
+  }
 }

@@ -86,7 +86,7 @@
 .tabs a {
   border-radius: 12px;
   color: var(--text);
-  padding: 12px 16px;
+  padding: 10px 16px;
   text-decoration: none;
 }
 

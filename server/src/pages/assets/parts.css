@@ -148,6 +148,7 @@ dt {
 }
 
 .crest {
+  border-radius: 50%;
   margin-right: auto;
   object-fit: contain;
 }
