@@ -1,24 +1,36 @@
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useCalmMotion } from '../../Theme';
 import useStyles from './OverlayStyles';
 
+const CoverBeneath = createContext(() => {});
+
 /** Dims the screen under a dialog or a sheet, and keeps a screen reader inside it. */
 export default function Overlay({ label, onClose, children }) {
   const styles = useStyles();
   const calm = useCalmMotion();
+  const [covered, setCovered] = useState(false);
+  const coverBeneath = useContext(CoverBeneath);
+
+  useEffect(() => {
+    coverBeneath(true);
+    return () => coverBeneath(false);
+  }, [coverBeneath]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       animationType={calm ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
-        {children}
+        <CoverBeneath value={setCovered}>{children}</CoverBeneath>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -9,9 +9,6 @@ import Overlay from '../Overlay/Overlay';
 import Text from '../Text/Text';
 import useStyles from './SheetStyles';
 
-// A sideways swipe belongs to the row under the finger.
-const DRAG_AFTER = [-10, 10];
-
 // The library's own ground and handle call themselves sliders to a screen reader.
 function Ground({ style }) {
   return <View style={[style, useStyles().ground]} />;
@@ -45,7 +42,8 @@ export default function Sheet({ visible, title, onClose, children }) {
         key={`${height}/${fontScale}`}
         {...slide}
         enablePanDownToClose
-        activeOffsetY={DRAG_AFTER}
+        // Only the handle drags: a swipe on the content belongs to the row under the finger.
+        enableContentPanningGesture={false}
         topInset={top + space.xxl}
         onClose={onClose}
         backgroundComponent={Ground}

@@ -10,7 +10,7 @@ export default makeStyles(({ colors, space, radius }) => ({
     width: 40,
     height: 4,
     alignSelf: 'center',
-    marginVertical: space.sm,
+    marginVertical: space.md,
     borderRadius: radius.round,
     backgroundColor: colors.outline,
   },
