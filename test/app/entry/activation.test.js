@@ -67,12 +67,17 @@ test('case and stray spaces do not matter, and “Not mine” clears the field',
   expect(await phone.screen.findByLabelText('Lodge number')).toHaveDisplayValue('');
 });
 
-test('a pasted invitation gives up its number', async () => {
+test('a pasted invitation gives up its number, and an empty clipboard changes nothing', async () => {
   const phone = await atActivation();
   phone.state('expo-clipboard').text = `Brother, open ${activationLink('ELM77')}.\n`;
   await press(phone, 'Paste the number');
 
   expect(await phone.screen.findByDisplayValue('ELM77')).toBeTruthy();
+
+  phone.state('expo-clipboard').text = '';
+  await press(phone, 'Paste the number');
+  await see(phone, 'There is nothing to paste');
+  expect(phone.screen.getByLabelText('Lodge number')).toHaveDisplayValue('ELM77');
 });
 
 test('a number that cannot be one is explained, and costs no lookup', async () => {

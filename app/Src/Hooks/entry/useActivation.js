@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { object, string } from 'yup';
 import { numberInLink } from '#protocol/activation-link';
 import { isLodgeNumber, LODGE_NUMBER_RULE } from '#protocol/lodge-number';
+import { notify } from '../../Components';
 import { pasteText } from '../../Device/clipboard';
 import { membershipOf } from '../../Services/memberships';
 import { lookUpLodge } from '../../Services/session/activation';
@@ -49,7 +50,12 @@ export default function useActivation() {
     lookup,
     found,
     lookUpLinked,
-    paste: async () => form.setFieldValue('number', numberIn(await pasteText()).trim()),
+    async paste() {
+      const number = numberIn(await pasteText()).trim();
+      if (!number) return notify({ tone: 'warning', title: 'There is nothing to paste' });
+      lookup.clearFailure();
+      return form.setFieldValue('number', number);
+    },
     accept: () => tellIfFails(startOn(found), 'Not added'),
     reject() {
       setFound(null);

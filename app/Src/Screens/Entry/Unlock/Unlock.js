@@ -19,6 +19,7 @@ function PasswordForm({ form, byPassword, onForgotten, children }) {
           label="Password"
           autofill="current"
           returnKeyType="go"
+          onChangeText={byPassword.clearFailure}
           onSubmitEditing={form.submitForm}
         />
         <SendButton kind="primary" title="Unlock" action={byPassword} />

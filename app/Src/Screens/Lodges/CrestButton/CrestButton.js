@@ -7,7 +7,7 @@ import useStyles from './CrestButtonStyles';
  * A lodge as a button, named by its name and then `says`. The crest lies over the button, not in
  * it, so that the crest's initials are no part of the words that voice control matches.
  */
-export default function CrestButton({ lodge, crestSize, says, padded, children, ...presses }) {
+export default function CrestButton({ lodge, crestSize, says, padded, onPress, children }) {
   const styles = useStyles();
   const { space } = useLook();
   const padding = padded ? space.md : 0;
@@ -15,7 +15,7 @@ export default function CrestButton({ lodge, crestSize, says, padded, children, 
 
   return (
     <View style={styles.frame}>
-      <Touchable label={label} {...presses} style={[styles.button, { padding }]}>
+      <Touchable label={label} onPress={onPress} style={[styles.button, { padding }]}>
         {crestSize > 0 && <View style={{ width: crestSize, height: crestSize }} />}
         {children}
       </Touchable>

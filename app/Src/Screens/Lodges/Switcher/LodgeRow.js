@@ -46,7 +46,11 @@ export default function LodgeRow({ lodge, current, removing, onChoose, onRemove 
   // With a mouse, the end of a swipe also counts as a press.
   function press() {
     if (!dragged.current) (removing ? onRemove : onChoose)();
+  }
+
+  function noteTouch() {
     dragged.current = false;
+    return false;
   }
 
   return (
@@ -58,12 +62,14 @@ export default function LodgeRow({ lodge, current, removing, onChoose, onRemove 
       onSwipeableOpenStartDrag={() => (dragged.current = true)}
       onSwipeableOpen={askAfterSwipe}
     >
-      <View style={[styles.row, current && styles.currentRow]}>
+      <View
+        onStartShouldSetResponderCapture={noteTouch}
+        style={[styles.row, current && styles.currentRow]}
+      >
         <CrestButton
           lodge={lodge}
           crestSize={largeText ? 0 : 50}
           says={[...standing, removing ? 'remove' : unread > 0 && `${unread} unread`]}
-          onPressIn={() => (dragged.current = false)}
           onPress={press}
           padded
         >

@@ -6,7 +6,7 @@ import { useLodges } from '../../../Hooks/useLodges';
 import LodgeRow from './LodgeRow';
 import RemoveLodge from './RemoveLodge';
 
-function LodgeList({ onClose, onAddLodge }) {
+export default function Switcher({ onClose, onAddLodge }) {
   const lodges = useLodges();
   const current = useCurrentLodge();
   const { choose } = useLodgeChoices();
@@ -24,7 +24,7 @@ function LodgeList({ onClose, onAddLodge }) {
   }
 
   return (
-    <>
+    <Sheet visible title="My lodges" onClose={onClose}>
       {lodges.length === 0 && <Text tone="secondary">There are no lodges on this phone.</Text>}
       {removing && <Text role="alert">Which lodge do you want to remove?</Text>}
       {lodges.map((lodge) => (
@@ -47,14 +47,6 @@ function LodgeList({ onClose, onAddLodge }) {
         />
       )}
       {unwanted && <RemoveLodge lodge={unwanted} onEnd={endRemoval} />}
-    </>
-  );
-}
-
-export default function Switcher({ visible, onClose, onAddLodge }) {
-  return (
-    <Sheet visible={visible} title="My lodges" onClose={onClose}>
-      <LodgeList onClose={onClose} onAddLodge={onAddLodge} />
     </Sheet>
   );
 }

@@ -14,7 +14,7 @@ export function SwitcherHost({ onAddLodge, children }) {
   return (
     <OpenSwitcher value={open}>
       {children}
-      <Switcher visible={visible} onClose={close} onAddLodge={onAddLodge} />
+      {visible && <Switcher onClose={close} onAddLodge={onAddLodge} />}
     </OpenSwitcher>
   );
 }
