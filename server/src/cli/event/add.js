@@ -1,6 +1,6 @@
 import { EVENT_TYPES } from '#protocol/events';
 import { newEvent } from '#server/plugins/app/events/schemas';
-import { lodgeTimes } from '../lodge-times.js';
+import { timesIn } from '#server/wording';
 import { lodgeSubcommand } from '../subcommands.js';
 import { withLodge } from '../with-core.js';
 
@@ -38,7 +38,7 @@ export default function addPublishing(parent) {
           const event = await app.events.publish(actor, input);
           if (json) return console.log(JSON.stringify(event, null, 2));
 
-          const inWords = lodgeTimes(app, actor);
+          const inWords = timesIn(app.lodges.byId(actor.lodgeId).timeZone).dateTime;
           console.log(`Published “${event.title}” with the id ${event.id}`);
           console.log(`Starts ${inWords(event.startAt)}`);
           console.log(`Replies close ${inWords(event.rsvpDeadline)}`);

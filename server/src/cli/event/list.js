@@ -1,5 +1,5 @@
 import { printListing } from '../listing.js';
-import { lodgeTimes } from '../lodge-times.js';
+import { timesIn } from '#server/wording';
 import { lodgeSubcommand } from '../subcommands.js';
 import { withLodge } from '../with-core.js';
 
@@ -11,7 +11,7 @@ export default function addList(parent) {
     .action(({ lodge, past, json }) =>
       withLodge(lodge, (app, actor) => {
         const when = past ? 'past' : 'upcoming';
-        const inWords = lodgeTimes(app, actor);
+        const inWords = timesIn(app.lodges.byId(actor.lodgeId).timeZone).dateTime;
         const columns = {
           Id: ({ id }) => id,
           Starts: ({ startAt }) => inWords(startAt),

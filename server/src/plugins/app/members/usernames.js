@@ -1,8 +1,9 @@
 import { tidySignInName } from '#protocol/sign-in';
 import { Unreadable } from '#server/typed/fields';
+import { withoutTitle } from '#server/typed/titles';
 
 const USERNAME = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} ._@+'-]*$/u;
-const TITLE = /^((([mrv][ .]*)?w(or)?[ .]*)?bro(ther)?|mr|dr|revd?|prof|sir)[ .]+/;
+const CIVIL_TITLES = /^((dr|revd?|prof|sir)[ .]+)+/;
 
 /** A blank username is left out, so that one is derived or the present one kept. */
 export function readUsername(typed) {
@@ -13,7 +14,7 @@ export function readUsername(typed) {
     : new Unreadable('A username starts with a letter or digit, and may also hold . _ - + and @.');
 }
 
-const withoutTitles = (name) => (TITLE.test(name) ? withoutTitles(name.replace(TITLE, '')) : name);
+const withoutTitles = (name) => withoutTitle(name).replace(CIVIL_TITLES, '');
 
 /** "W.Bro. Seán P. O’Neill, PM" gives sean.oneill, and his namesake sean.oneill2. */
 export function deriveUsername(displayName, isTaken) {

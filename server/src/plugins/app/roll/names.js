@@ -1,13 +1,9 @@
+import { withoutTitle } from '#server/typed/titles';
 import { lettersOf } from './columns.js';
 
-const TITLE =
-  /^(?:(?:(?:(?:most|right|very|rt|[mrv])[.∴ ]*)?(?:worshipful|wor|w)[.∴ ]*)?(?:brother|bro)|mr)[.∴ ]+/i;
 const HONOURS = /^([JS]n?r|Esq|I+|IV|[A-Z]{0,3}[A-Z][a-z]{0,3}[A-Z]\w*|P\.M)\b/;
 const REMARK_WORDS =
   /\b((sub)?totals?|notes?|members?|brethren|masons|apprentices|fellow ?crafts|officers|lodge|roll|updated|confidential)\b/i;
-
-/** A title changes as a brother advances, so it is no part of his name or his username. */
-export const withoutTitle = (name) => name.replace(TITLE, '').replace(/[‘’]/g, "'");
 
 /** The same for "W.Bro. José O'Brien" and "O’BRIEN, Jose". */
 export function nameKey(name) {

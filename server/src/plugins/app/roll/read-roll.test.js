@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { withoutTitle } from '#server/typed/titles';
 import { readDegree } from './degrees.js';
-import { nameKey, withoutTitle } from './names.js';
+import { nameKey } from './names.js';
 import { readRoll } from './read-roll.js';
 
 const HEADER = 'Name,Email,Mobile,Degree';

@@ -1,7 +1,8 @@
+import { withoutTitle } from '#server/typed/titles';
 import { plainMobile, quoted, tidyCell } from './cells.js';
 import { lettersOf } from './columns.js';
 import { readDegree } from './degrees.js';
-import { isTotal, looksLikeName, withoutTitle } from './names.js';
+import { isTotal, looksLikeName } from './names.js';
 
 const MASTER_MASON = 3;
 const LONGEST_VALUE = 300;
