@@ -12,7 +12,9 @@ export default async function overviewPage(app) {
     }),
   );
 
-  addPage(app, '/admin/', { summary: 'Go to the first page' }, (request, reply) =>
-    reply.redirect('/admin'),
-  );
+  for (const path of ['/', '/admin/']) {
+    addPage(app, path, { summary: 'Go to the first page' }, (request, reply) =>
+      reply.redirect('/admin'),
+    );
+  }
 }
