@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { Decrypter } from 'age-encryption';
-import { CONTENT_KEY_HEADER, unwrapContentKey } from '#protocol/content-keys';
+import { CONTENT_KEY_HEADER } from '#protocol/content-keys';
 import { bookOf, publisherOf } from '#test/support/documents';
 import { kindOf, startLodgeServer } from '#test/support/lodge-server';
+import { fetchBook, readBook, unwrap } from './support/downloads.js';
 
 const server = await startLodgeServer();
 after(() => server.stop());
@@ -14,30 +14,12 @@ const phone = await server.signIn(member);
 
 const fetchRange = (path, range) => phone.request('GET', path, undefined, { headers: { range } });
 
-async function unwrap(wrappedKey, { unwrapKeys }, binding) {
-  const algorithm = { name: 'ECDH', namedCurve: 'P-256' };
-  const toWebKey = (key, uses) =>
-    crypto.subtle.importKey('jwk', key.export({ format: 'jwk' }), algorithm, true, uses);
-  const keyPair = {
-    privateKey: await toWebKey(unwrapKeys.privateKey, ['deriveBits']),
-    publicKey: await toWebKey(unwrapKeys.publicKey, []),
-  };
-  return unwrapContentKey(wrappedKey, keyPair, binding);
-}
-
-async function fetchWhole({ id, version }) {
-  const { body, headers } = await phone.request('GET', `/books/${id}/blob`);
-  const binding = { lodgeId: lodge.lodgeId, licenceId: phone.licenceId, itemId: id, version };
-  const wrappedKey = headers[CONTENT_KEY_HEADER];
-  return { body, binding, wrappedKey, contentKey: await unwrap(wrappedKey, phone, binding) };
-}
+const fetchWhole = (book) => fetchBook(phone, book);
 
 test('a download is ciphertext, and the key wrapped for this device opens it', async () => {
-  const { body, contentKey } = await fetchWhole(await publish.book({}, bookOf(100)));
-  const decrypter = new Decrypter();
-  decrypter.addIdentity(contentKey);
-  assert.ok(!body.includes('Chapter'));
-  assert.equal(await decrypter.decrypt(body, 'text'), bookOf(100).toString());
+  const book = await publish.book({}, bookOf(100));
+  assert.ok(!(await fetchWhole(book)).body.includes('Chapter'));
+  assert.equal(await readBook(phone, book), bookOf(100).toString());
 });
 
 test('a key wrapped for one device opens on no other, and for no other item or version', async () => {

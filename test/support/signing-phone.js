@@ -21,8 +21,9 @@ const pointOf = ({ publicKey }) =>
 export const kindOf = ({ body }) => Problem.fromJSON(body)?.kind;
 
 /** A phone as the server sees it: two keys, and once signed in a licence and a session. */
-export function newSigningPhone(url, { platform = 'ios', deviceName = 'Test phone' } = {}) {
-  const [deviceKeys, unwrapKeys] = [newKeys(), newKeys()];
+export function newSigningPhone(url, details = {}) {
+  const { platform = 'ios', deviceName = 'Test phone' } = details;
+  const [deviceKeys, unwrapKeys] = details.keys ?? [newKeys(), newKeys()];
   const device = {
     platform,
     deviceName,
@@ -64,8 +65,8 @@ export function newSigningPhone(url, { platform = 'ios', deviceName = 'Test phon
     send: (message) => send(url, message),
 
     /** Like the app, it signs once more if it is told that its clock is wrong. */
-    async request(...details) {
-      const attempt = async () => phone.send(await phone.sign(...details));
+    async request(...call) {
+      const attempt = async () => phone.send(await phone.sign(...call));
       const reply = await attempt();
       return kindOf(reply) === 'clock-skew' ? attempt() : reply;
     },

@@ -2,17 +2,17 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { Decrypter } from 'age-encryption';
 import { adminRequester } from '#dev/admin-client';
 import { commandIn } from '#test/support/command';
 import { kindOf, startLodgeServer } from '#test/support/lodge-server';
 import { serveFilled } from '#test/support/served-lodge';
+import { readBook } from '../support/downloads.js';
 import { addRepliers, assertNoneLost, keepReplying } from '../support/repliers.js';
 
 const edition = (version) =>
   Buffer.from(`# Edition ${version}\n\n${'Brotherly love. '.repeat(9000)}`);
 
-let original, backupFile, masterKeyFile, beforeBackup, book;
+let original, backupFile, masterKeyFile, beforeBackup;
 
 before(async () => {
   original = await serveFilled(async (server) => {
@@ -24,7 +24,7 @@ before(async () => {
   masterKeyFile = path.join(cabletow.dataFolder, 'master.key');
 
   const admin = adminRequester(serving.url, adminToken);
-  book = await admin('POST', '/admin/api/books?title=History', edition(1));
+  const book = await admin('POST', '/admin/api/books?title=History', edition(1));
   const load = keepReplying(repliers);
   await load.reach(100);
   beforeBackup = repliers.map((replier) => ({ ...replier }));
@@ -67,13 +67,8 @@ test('a backup taken under load restores whole, ends every session, and its file
   await assertNoneLost(beforeBackup);
 
   const [{ phone }] = beforeBackup;
-  const stored = server.app.database
-    .prepare('SELECT version, object_key AS objectKey, sealed_key AS sealedKey FROM documents')
-    .get();
-  const decrypter = new Decrypter();
-  decrypter.addIdentity(server.app.blobs.keyOf(stored));
-  const { body } = await phone.request('GET', `/books/${book.id}/blob`);
-  assert.equal(await decrypter.decrypt(body, 'text'), edition(stored.version).toString());
+  const [restored] = (await phone.request('GET', '/sync')).body.books;
+  assert.equal(await readBook(phone, restored), edition(restored.version).toString());
 });
 
 test('a backup is private to its owner, holds no master key, and overwrites no file', async () => {
