@@ -3,7 +3,7 @@ import { LODGE_FIELDS, pick } from '../../Helpers/lodgeFields';
 import { lockoutEnded } from '../../Store/install';
 import { membershipRemoved, membershipStored } from '../../Store/lodges';
 import { saveState, store } from '../../Store/store';
-import { farewells, signingKeys, storedSessions, unwrapKeys } from '../keychain';
+import { signingKeys, storedSessions, unwrapKeys } from '../keychain';
 import { announce } from '../lifecycle';
 import { newLodgeMutex } from '../lodgeMutex';
 import { membershipOf, updateMembership } from '../memberships';
