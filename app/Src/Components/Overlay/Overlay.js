@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { Modal, Pressable } from 'react-native';
+import { Modal, Platform, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useCalmMotion } from '../../Theme';
 import useStyles from './OverlayStyles';
@@ -24,7 +24,8 @@ export default function Overlay({ label, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={covered}
+      // A phone hides a covered modal by itself.
+      aria-hidden={covered && Platform.OS === 'web'}
       animationType={calm ? 'none' : 'fade'}
       onRequestClose={onClose}
     >

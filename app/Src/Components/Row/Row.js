@@ -6,7 +6,7 @@ import Text from '../Text/Text';
 import Touchable from '../Touchable/Touchable';
 import useStyles from './RowStyles';
 
-function RowContent({ title, subtitle, icon, leading, trailing, tone, children }) {
+function RowContent({ title, subtitle, icon, leading, tone, children }) {
   const styles = useStyles();
   const stacked = useLargeText();
   return (
@@ -24,12 +24,11 @@ function RowContent({ title, subtitle, icon, leading, trailing, tone, children }
         ) : null}
         {children ? <View style={styles.extras}>{children}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
 
-export default function Row({ onPress, label, chevron = true, disabled, ...content }) {
+export default function Row({ onPress, chevron = true, disabled, ...content }) {
   const styles = useStyles();
   const largeText = useLargeText();
   if (!onPress) {
@@ -42,7 +41,6 @@ export default function Row({ onPress, label, chevron = true, disabled, ...conte
   return (
     <Touchable
       onPress={onPress}
-      label={label}
       disabled={disabled}
       style={[styles.row, disabled && styles.disabled]}
     >

@@ -15,5 +15,4 @@ export default makeStyles(({ space }) => ({
   wordsInLine: { flex: 1 },
   wordsStacked: { alignSelf: 'stretch' },
   extras: { marginTop: space.xs, gap: space.sm },
-  trailing: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));
