@@ -143,7 +143,7 @@ export default {
     await phone.press('Forgotten your password?');
     await shot('forgotten-password');
     await phone.press('E-mail me a code');
-    await phone.see('Check your e-mail');
+    await phone.see('Check your inbox');
     await shot('reset-code');
 
     await server.admin(lodge, 'POST', `/admin/api/members/${member.id}/reset-password`);

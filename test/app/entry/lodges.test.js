@@ -73,7 +73,7 @@ describe('the Switcher', () => {
     await openSwitcher(phone);
     fireEvent(await see(phone, 'Current lodge · 1 unsent change'), 'swipeableOpen');
     await see(phone, '1 unsent change will be lost');
-    await see(phone, 'Your reply to Ladies’ Night');
+    await see(phone, 'Your reply to “Ladies’ Night”');
     await press(phone, 'Keep it');
     expect(phone.lodge(lodge.lodgeId)).toMatchObject({ access: 'open', unsentCount: 1 });
   });

@@ -7,7 +7,7 @@ export default function useUnsentChanges(lodgeId) {
   const feedback = useOutbox(lodgeId, 'feedback').waiting;
 
   return [
-    ...new Set(replies.map(({ payload }) => `Your reply to ${payload.title}`)),
+    ...new Set(replies.map(({ payload }) => `Your reply to “${payload.title}”`)),
     ...feedback.map(({ payload }) => `Your feedback “${payload.subject}”`),
   ];
 }

@@ -4,7 +4,7 @@ import StepPage from '../Parts/StepPage/StepPage';
 
 export default function ResetCode({ flow, submitResetCode, resendCode, restart }) {
   return (
-    <StepPage icon="mail-outline" title="Check your e-mail" onBack={restart}>
+    <StepPage icon="mail-outline" title="Check your inbox" onBack={restart}>
       <CodeEntry step={flow} onCode={submitResetCode} onResend={resendCode} />
       <SecretaryContact
         secretary={flow.lodge.secretary}

@@ -18,7 +18,7 @@ export default function RemoveLodge({ lodge, onEnd }) {
       visible
       destructive
       title={`Remove ${lodge.name}?`}
-      message="Its events, books and files will be erased from this phone. You stay a member, and can add it again."
+      message="Its content is erased from this phone only. You stay a member."
       confirmTitle="Remove lodge"
       cancelTitle="Keep it"
       busy={removal.busy}
