@@ -20,7 +20,7 @@ test('the command publishes, lists, counts and cancels an event', async () => {
       '--dining-cost=£32',
     ),
   );
-  assert.match(added, /Starts 1 Jul 2099, 18:30/);
+  assert.match(added, /Starts Wed, 1 Jul 2099, 18:30/);
   const [{ id, startAt, type, guestAllowance, hasMeal }] = JSON.parse(
     await cabletow.ok(...event('list', '--json')),
   );

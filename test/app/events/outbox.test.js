@@ -63,6 +63,32 @@ test('a suspended lodge keeps the change queued until it resumes', async () => {
   expect(phone.lodge(lodgeId).unsentCount).toBe(0);
 });
 
+test('a change made after one whose reply was lost builds on it, with no conflict', async () => {
+  const { lodgeId, event, replies, queue, booked, sync } = await withoutScreens();
+  await server.proxy.add({ ...RSVP_CALL, fault: 'lose-reply' });
+  await replies.attend(lodgeId, event.id);
+  await sync();
+  await replies.saveGuest(lodgeId, event.id, { name: 'Al' });
+  await server.proxy.clear();
+  await sync();
+
+  expect(queue()).toEqual({ waiting: [], refused: [] });
+  expect(await booked()).toEqual(['attending', 'Al']);
+});
+
+test('a late first answer does not hide what the Secretary has entered since', async () => {
+  const { phone, lodgeId, event, member, replies, secretary, sync } = await withoutScreens();
+  await server.proxy.add({ ...RSVP_CALL, fault: 'lose-reply' });
+  await replies.attend(lodgeId, event.id);
+  await sync();
+  await secretary.answerFor(event, member, { status: 'declined' });
+  await sync();
+  await server.proxy.clear();
+  await sync();
+
+  expect(phone.record(lodgeId, 'rsvps')).toMatchObject([{ status: 'declined', revision: 2 }]);
+});
+
 test('a slow sync from before a change never hides it', async () => {
   const { phone, lodgeId, event, replies, sync } = await withoutScreens();
   await server.proxy.add({ path: '/sync', fault: 'hold-reply', times: 1 });

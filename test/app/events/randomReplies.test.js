@@ -83,6 +83,8 @@ function checkPhone(member, { event, line, writes }, counts) {
     if (refusal) expect(writes.map(({ operationId }) => operationId)).not.toContain(id);
     else expect(later.map(gist)).toContain(gist(payload.reply));
     const outcome = refusal?.problemKind ?? 'saved';
+    // A conflict is always with someone else's change, never with this phone's own.
+    if (outcome === 'stale-reply') expect(member.operationIds).not.toContain(later[0].operationId);
     counts[outcome] = (counts[outcome] ?? 0) + 1;
   }
 }

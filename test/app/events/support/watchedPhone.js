@@ -13,6 +13,7 @@ export async function watchedPhone({ lodgeId, signIn }) {
   await phone.sync(lodgeId);
 
   const finished = [];
+  const operationIds = new Set();
   const queue = () => phone.load('Services/outbox').readQueue(lodgeId);
   const shown = (event) => phone.load('Services/events/stored').repliesOf(lodgeId).get(event.id);
   let latest;
@@ -20,6 +21,7 @@ export async function watchedPhone({ lodgeId, signIn }) {
   function look() {
     const last = queue().waiting.at(-1);
     if (latest && !last) finished.push(latest);
+    if (last) operationIds.add(last.id);
     latest = last;
   }
   const watch = () => phone.load('Store/queryClient').queryClient.getQueryCache().subscribe(look);
@@ -43,6 +45,7 @@ export async function watchedPhone({ lodgeId, signIn }) {
   return {
     phone,
     finished,
+    operationIds,
     queue,
     shown,
     sync: () => phone.load('Services/sync').syncLodge(lodgeId),
