@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import TopBar from '../Screens/Lodges/TopBar/TopBar';
-import { tabs } from './lodgeRoutes';
 import TabBar from './TabBar/TabBar';
+import { tabs } from './tabs';
 
 const Tabs = createBottomTabNavigator();
 

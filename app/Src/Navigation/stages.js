@@ -2,7 +2,7 @@ import Revoked from '../Screens/Entry/Revoked/Revoked';
 import SignIn from '../Screens/Entry/SignIn/SignIn';
 import Unlock from '../Screens/Entry/Unlock/Unlock';
 import Welcome from '../Screens/Entry/Welcome/Welcome';
-import { screens } from './lodgeRoutes';
+import { lodgeScreens } from './lodgeScreens';
 import LodgeTabs from './LodgeTabs';
 
 // No slide, so that a switch is instant and locking never shows the screen it hides.
@@ -17,5 +17,5 @@ export const STAGES = {
   signingIn: signIn,
   locked: [{ name: 'Unlock', component: Unlock, options: atOnce }],
   revoked: [{ name: 'Revoked', component: Revoked, options: atOnce }],
-  open: [{ name: 'Home', component: LodgeTabs, options: atOnce }, ...screens],
+  open: [{ name: 'Home', component: LodgeTabs, options: atOnce }, ...lodgeScreens],
 };
