@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Sheet, Text, Touchable, announce } from '../../../Components';
+import { landmarksOf } from '../../../Helpers/book/landmarks';
 import useStyles from './PageBarStyles';
 
 // The bar never scrolls away, so it leaves the room for large text to the page.
@@ -18,9 +19,9 @@ function Contents({ contents, onChoose }) {
           style={[styles.entry, level > 2 && styles.subEntry]}
         >
           <Text bold={level <= 2} style={styles.entryTitle}>
-            {title}
+            {title || `Page ${page}`}
           </Text>
-          <Text tone="secondary">{page}</Text>
+          {title ? <Text tone="secondary">{page}</Text> : null}
         </Touchable>
       ))}
     </View>
@@ -31,6 +32,7 @@ export default function PageBar({ page, pageCount, contents, onTurn }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [listing, setListing] = useState(false);
+  const entries = contents.length > 1 ? contents : landmarksOf(pageCount);
   const placeAt = (number) => `Page ${number} of ${pageCount}`;
 
   function turnTo(number) {
@@ -42,6 +44,7 @@ export default function PageBar({ page, pageCount, contents, onTurn }) {
   const turner = (icon, label, number) => (
     <IconButton
       filled
+      repeats
       icon={icon}
       label={label}
       disabled={number < 1 || number > pageCount}
@@ -58,7 +61,7 @@ export default function PageBar({ page, pageCount, contents, onTurn }) {
     <View style={[styles.foot, { paddingBottom: bottom }]}>
       <View style={styles.bar}>
         {turner('chevron-back', 'Previous page', page - 1)}
-        {contents.length > 0 ? (
+        {pageCount > 1 ? (
           <Touchable onPress={() => setListing(true)} style={styles.middle}>
             <Text bold tone="primary" maxFontSizeMultiplier={GROWTH}>
               Contents
@@ -71,7 +74,7 @@ export default function PageBar({ page, pageCount, contents, onTurn }) {
         {turner('chevron-forward', 'Next page', page + 1)}
       </View>
       <Sheet visible={listing} title="Contents" onClose={() => setListing(false)}>
-        <Contents contents={contents} onChoose={turnTo} />
+        <Contents contents={entries} onChoose={turnTo} />
       </Sheet>
     </View>
   );
