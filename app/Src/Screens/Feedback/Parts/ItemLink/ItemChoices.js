@@ -20,14 +20,13 @@ function nearestFirst(items) {
   return [...items].sort((a, b) => distance(a) - distance(b));
 }
 
-export default function ItemChoices({ onChoose }) {
-  const [refType, setRefType] = useState('event');
+export default function ItemChoices({ refType, onBrowse, onChoose }) {
   const [shown, setShown] = useState(AT_A_TIME);
   const { items } = useLodgeList(COLLECTION_OF[refType]);
   const times = useTimeFormat(useCurrentLodge().timeZone);
   return (
     <>
-      <Segmented label="Type of item" options={TYPES} value={refType} onChange={setRefType} />
+      <Segmented label="Type of item" options={TYPES} value={refType} onChange={onBrowse} />
       {items.length === 0 ? (
         <Text tone="secondary">{`Your lodge has no ${COLLECTION_OF[refType]} to link.`}</Text>
       ) : (

@@ -5,6 +5,8 @@ import LinkedItem from './LinkedItem';
 
 export default function ItemLink({ refType, refId, onChange }) {
   const [choosing, setChoosing] = useState(false);
+  // Kept here, because a sheet draws its content afresh when the window changes.
+  const [browsedType, setBrowsedType] = useState('event');
 
   function choose(link) {
     setChoosing(false);
@@ -34,7 +36,7 @@ export default function ItemLink({ refType, refId, onChange }) {
         onPress={() => setChoosing(true)}
       />
       <Sheet visible={choosing} title="What is it about?" onClose={() => setChoosing(false)}>
-        <ItemChoices onChoose={choose} />
+        <ItemChoices refType={browsedType} onBrowse={setBrowsedType} onChoose={choose} />
       </Sheet>
     </>
   );
