@@ -1,3 +1,4 @@
+import { LOOKS } from '#test/browser/support/display';
 import { findLodge, openSwitcher, unlock } from '#test/browser/support/entry';
 
 const LONG_NAME = 'The Royal Cumberland and Westmorland Lodge of Perseverance No. 10452';
@@ -54,6 +55,12 @@ export default {
     await phone.control('sync', lodge.lodgeId);
     await phone.see('Cannot reach the lodge');
     await shot('home-unreachable');
+    await phone.setLook(LOOKS.large);
+    await phone.press(/^Not updated/);
+    await phone.see('This Wi-Fi may need you to log in first.');
+    await shot('home-unreachable-explained', { looks: ['large'] });
+    await phone.gone(/^Cannot reach/);
+    await phone.setLook(LOOKS.light);
 
     await server.admin(lodge, 'POST', '/admin/api/lodge/suspend');
     await phone.control('sync', lodge.lodgeId);

@@ -5,9 +5,10 @@ import { useTimeFormat } from '../useTimeFormat';
 
 const NO_EVENTS = [];
 
-const OFFLINE = { icon: 'cloud-offline-outline', message: 'You are offline' };
+const OFFLINE = { icon: 'cloud-offline-outline', title: 'Offline', message: 'You are offline' };
 const SUSPENDED = {
   icon: 'pause-circle-outline',
+  title: 'Suspended',
   message: 'This lodge is suspended, so nothing can be sent.',
 };
 
@@ -15,7 +16,7 @@ function troubleWith(lodge, online, failure) {
   if (lodge.suspended) return SUSPENDED;
   if (!online) return OFFLINE;
   if (!failure || failure.reason === 'offline') return null;
-  return { icon: 'alert-circle-outline', message: failure.message };
+  return { icon: 'alert-circle-outline', title: 'Not updated', message: failure.message };
 }
 
 /** When the phone last heard from the lodge, and what stands in the way now. */

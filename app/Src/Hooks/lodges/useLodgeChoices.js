@@ -3,7 +3,7 @@ import { switchLodge } from '../../Services/session/switchLodge';
 import { removeLodge } from '../../Services/session/wipe';
 import { useSignInFlow } from '../useSignInFlow';
 
-/** Choosing or removing a lodge also drops a half-done sign-in that would stand in its way. */
+/** Choosing a lodge also drops a half-done sign-in that would stand in its way. */
 export default function useLodgeChoices() {
   const signingInTo = useSignInFlow()?.lodge.lodgeId;
 
@@ -12,9 +12,6 @@ export default function useLodgeChoices() {
       switchLodge(lodgeId);
       if (signingInTo !== lodgeId) endSignIn();
     },
-    remove(lodgeId) {
-      if (signingInTo === lodgeId) endSignIn();
-      return removeLodge(lodgeId);
-    },
+    remove: removeLodge,
   };
 }

@@ -7,6 +7,7 @@ import { useLargeText } from '../../../Theme';
 import CrestButton from '../CrestButton/CrestButton';
 import { useOpenSwitcher } from '../Switcher/SwitcherHost';
 import useStyles from './TopBarStyles';
+import Trouble from './Trouble';
 
 // The bar never scrolls away, so it leaves the room for large text to the page.
 const NAME_GROWTH = 1.1;
@@ -47,19 +48,7 @@ export default function TopBar() {
           <Icon name="chevron-down" tone="onPrimary" />
         </View>
       </CrestButton>
-      {trouble && (
-        <View accessible role="status" aria-live="polite" style={styles.trouble}>
-          {!largeText && <Icon name={trouble.icon} size={18} tone="warning" />}
-          <Text
-            variant="caption"
-            maxFontSizeMultiplier={NOTE_GROWTH}
-            numberOfLines={3}
-            style={styles.words}
-          >
-            {trouble.message}
-          </Text>
-        </View>
-      )}
+      {trouble && <Trouble {...trouble} lastUpdated={lastUpdated} />}
     </BrandBlock>
   );
 }

@@ -1,6 +1,6 @@
 import { makeStyles } from '../../../Theme';
 
-export default makeStyles(({ tones, space, radius, shadow }) => ({
+export default makeStyles(({ tones, space, radius, shadow, touch }) => ({
   bar: {
     zIndex: 1,
     gap: space.md,
@@ -22,4 +22,5 @@ export default makeStyles(({ tones, space, radius, shadow }) => ({
     borderRadius: radius.control,
     backgroundColor: tones.warning.tint,
   },
+  brief: { minHeight: touch, paddingVertical: 0 },
 }));
