@@ -30,8 +30,8 @@ export function passwordRules(typed, currentPassword = '') {
     lengthRule(password),
     {
       name: 'different',
-      label: 'Not your current password',
-      message: 'Choose a password that is not your current one.',
+      label: 'Different from your current one',
+      message: 'Choose a password different from your current one.',
       met: password !== '' && password !== normalisePassword(currentPassword),
     },
     {

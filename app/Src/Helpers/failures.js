@@ -13,6 +13,7 @@ const PHONE_MESSAGES = {
   'already-added': 'This lodge is already on this phone.',
   'bad-number': 'That is not a lodge number.',
   'biometrics-refused': 'Your phone did not confirm that it is you, so nothing was changed.',
+  'connection-needed': 'There was no connection, so this was not sent.',
   'disk-full': 'This phone’s storage is full, so nothing was saved. Free some space and try again.',
   'lodge-closed': 'This lodge is locked. Unlock it and try again.',
   'sign-in-needed': 'Please sign in again.',

@@ -3,7 +3,7 @@ import { normalisePassword, passwordFault, passwordRules } from '#protocol/passw
 const bothMatch = (password, confirm) =>
   confirm !== '' && normalisePassword(password) === normalisePassword(confirm);
 
-/** The live list under a new password. "Not your current one" shows only where he types that too. */
+/** The live list under a new password. It names the current one only where he types that too. */
 export function newPasswordChecks({ password, confirm, current }) {
   const rules = passwordRules(password, current)
     .filter(({ name }) => name !== 'different' || current !== undefined)

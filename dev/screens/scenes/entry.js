@@ -1,25 +1,13 @@
-import { TIME_HEADER } from '#protocol/headers';
-import { Problem } from '#protocol/problem';
 import {
   activate,
   chooseOwnPassword,
   enterCode,
   enterCredentials,
 } from '#test/browser/support/entry';
+import { refuseOnce } from '#test/browser/support/refusals';
 
 const CONTACTS = { email: 'arthur@example.org', mobile: '+447700900123' };
 const OWN_PASSWORD = 'walnut lantern harbour';
-
-function refuseOnce(page, path, kind) {
-  const problem = new Problem(kind);
-  const reply = {
-    status: problem.status,
-    json: problem.toJSON(),
-    contentType: 'application/problem+json',
-    headers: { [TIME_HEADER]: String(Date.now()) },
-  };
-  return page.route(`**${path}`, (route) => route.fulfill(reply), { times: 1 });
-}
 
 export default {
   async 'a first sign-in'({ server, phone, page, shot, addSampleLodge }) {
@@ -38,10 +26,10 @@ export default {
     await shot('choose-factor');
 
     await phone.press(/Authenticator app/);
-    await phone.see('Open authenticator');
+    await phone.see('Open the app');
     await shot('authenticator');
     await phone.control('refuseLinks');
-    await phone.press('Open authenticator');
+    await phone.press('Open the app');
     await phone.press('Show QR code and key');
     await shot('authenticator-by-hand');
 

@@ -1,3 +1,4 @@
+import { refuseOnce } from '#test/browser/support/refusals';
 import { confirmWithPassword, openSecurity, typePasswords } from '#test/browser/support/security';
 
 const NEW_PASSWORD = 'three candles in the east';
@@ -18,12 +19,21 @@ export default {
     const { phone, shot } = stage;
     await phone.control('setNotificationPermission', 'granted');
     await signedIn(stage, { sample: 1 });
-    await signedIn(stage);
+    await signedIn(stage, { events: true });
     await phone.press('More');
     await phone.press(/^Unlock with/);
     await shot('more');
     await phone.press('Sign out of this lodge');
     await shot('sign-out');
+    await phone.press('Cancel');
+
+    await phone.setOffline(true);
+    await phone.press('Events');
+    await phone.press(/^Attend\b/);
+    await phone.press('More');
+    await phone.press('Sign out of this lodge');
+    await phone.see('1 unsent change will wait');
+    await shot('sign-out-unsent');
     await phone.press('Cancel');
     await phone.press('About');
     await shot('about');
@@ -65,6 +75,10 @@ export default {
     await phone.see('needs a connection');
     await shot('password-offline');
     await phone.setOffline(false);
+    await refuseOnce(phone.page, '/auth/password', 'locked-out');
+    await phone.press('Change password');
+    await phone.see('Too many wrong tries');
+    await shot('password-lockout');
 
     await phone.page.route('**/auth/password', (route) => route.abort(), { times: 1 });
     await phone.press('Change password');
@@ -72,7 +86,7 @@ export default {
     await shot('password-unconfirmed');
 
     const release = await phone.hold('/auth/password');
-    await phone.press('Change password');
+    await phone.press('Retry');
     await shot('password-sending', { looks: ['light'] });
     release();
     await phone.see('1 other device was signed out.');
@@ -95,6 +109,12 @@ export default {
     release();
     await phone.see('iPad Air');
     await shot('devices');
+    await phone.page.route('**/devices', (route) => route.abort(), { times: 1 });
+    await phone.pullDown();
+    await phone.see('This list may be out of date');
+    await shot('devices-out-of-date');
+    await phone.press('Retry');
+    await phone.gone('This list may be out of date');
 
     await phone.press('Remove Galaxy A54');
     await confirmWithPassword(phone, 'not my password', 'Remove and erase');
@@ -131,6 +151,12 @@ export default {
 
     await phone.press(/^How you get codes/);
     await shot('factor');
+    await phone.press('Change it');
+    await confirmWithPassword(phone, member.password, 'Continue');
+    await refuseOnce(phone.page, '/auth/enrol', 'challenge-over');
+    await phone.press(/^Text message/);
+    await phone.see('That timed out');
+    await shot('factor-timed-out');
     await phone.press('Change it');
     await confirmWithPassword(phone, member.password, 'Continue');
     await phone.see('Choose the new way');

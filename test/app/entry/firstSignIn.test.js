@@ -35,7 +35,7 @@ test('from a slip of paper to Lodge Home, with the authenticator on the same pho
   await chooseOwnPassword(phone, OWN_PASSWORD);
 
   await press(phone, /Authenticator app/);
-  await press(phone, 'Open authenticator');
+  await press(phone, 'Open the app');
   const key = new URL(phone.state('expo-linking').opened[0]).searchParams.get('secret');
   await press(phone, 'Show QR code and key');
   await phone.screen.findByLabelText('QR code for your authenticator');
@@ -68,13 +68,27 @@ test('his own password is refused, with the cause, when short, mistyped or the t
   await see(phone, /^Choose a password/);
 });
 
+test('a password manager finds his username beside his own password, and its least length', async () => {
+  const { member, phone } = await withSlip();
+  await enterCredentials(phone, member);
+  await see(phone, 'Choose your own password');
+
+  const fields = ['Username', 'New password'].map(
+    (label) => phone.screen.getByLabelText(label).props,
+  );
+  expect(fields).toMatchObject([
+    { autoComplete: 'username', value: member.username },
+    { autoComplete: 'new-password', passwordRules: 'minlength: 12;' },
+  ]);
+});
+
 test('with no authenticator app he is told what to do, and can choose another way', async () => {
   const { member, phone } = await withSlip({ email: 'arthur@example.org' });
   phone.state('expo-linking').missingSchemes.push('otpauth');
   await enterCredentials(phone, member);
   await chooseOwnPassword(phone, OWN_PASSWORD);
   await press(phone, /Authenticator app/);
-  await press(phone, 'Open authenticator');
+  await press(phone, 'Open the app');
   await see(phone, 'You need the app first');
 
   await press(phone, 'Choose another way');

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { MINUTE } from '#protocol/time';
+import { DAY, MINUTE } from '#protocol/time';
 import {
   atHomeOf,
   declineOffers,
@@ -108,4 +108,20 @@ test('the app switcher shows no content', async () => {
   expect(phone.screen.getByLabelText('Cabletow is hidden')).toBeTruthy();
   await phone.foreground();
   expect(phone.screen.queryByLabelText('Cabletow is hidden')).toBeNull();
+});
+
+test('after 14 days he signs in with his username filled in, and is offered biometrics again', async () => {
+  const { lodge, member, phone } = await withBiometrics();
+  const { licenceId } = phone.lodge(lodge.lodgeId);
+  await leaveFor(phone, 15 * DAY);
+  await see(phone, /sign in again/);
+  await phone.screen.findByDisplayValue(member.username);
+
+  await enterCredentials(phone, member);
+  await enterCode(phone, member);
+  await press(phone, USE_BIOMETRICS);
+  await atHomeOf(phone, lodge);
+  await phone.relaunch();
+  await atHomeOf(phone, lodge);
+  expect(phone.lodge(lodge.lodgeId).licenceId).toBe(licenceId);
 });

@@ -1,6 +1,7 @@
 import { SIGN_OUT_REASONS } from '#protocol/signing';
 import { atHomeOf, gone, press, see, signIn, type, unlock } from '#test/app/support/journeys';
 import { server } from '#test/app/support/server';
+import { until } from '#test/app/support/until';
 import { newMember, openSecurity, pullToRefresh } from './support';
 
 const NEW_PASSWORD = 'a crème brûlée 🍮 after lodge';
@@ -81,7 +82,7 @@ test('the rules tick as he types, and a password that breaks one is never sent',
   await typePasswords(phone, member.password, 'ashlar 7');
   expect(unmet()).toEqual(['12 characters or more']);
   await typePasswords(phone, member.password, member.password);
-  expect(unmet()).toEqual(['Not your current password']);
+  expect(unmet()).toEqual(['Different from your current one']);
   await typePasswords(phone, member.password, NEW_PASSWORD, `${NEW_PASSWORD} `);
   expect(unmet()).toEqual(['Both entries match']);
   await typePasswords(phone, member.password, NEW_PASSWORD, NEW_PASSWORD.normalize('NFD'));
@@ -135,6 +136,22 @@ test('after a lost reply Retry succeeds, and only the new password unlocks offli
   await see(phone, /That password is not right/);
   await unlock(phone, { password: NEW_PASSWORD });
   expect(await atHomeOf(phone, lodge)).toBeTruthy();
+});
+
+test('the signal goes before the answer: he is told that it may have changed, and asked before leaving', async () => {
+  const { member, phone } = await atTheForm();
+  await server.proxy.add({ fault: 'hold-reply', path: '/auth/password' });
+  await typePasswords(phone, member.password);
+  await press(phone, 'Change password');
+  await until(async () => (await server.proxy.heldCount()) === 1);
+  await press(phone, 'Back');
+  await press(phone, 'Stay here');
+
+  await phone.setOnline(false);
+  await server.proxy.release();
+  await see(phone, 'Your password may have changed');
+  await press(phone, 'Back');
+  await see(phone, 'You will not know whether your password has changed.');
 });
 
 test('leaving with something typed asks first', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native/pure';
 import { MINUTE } from '#protocol/time';
-import { enterCode, gone, openTab, press, see } from '#test/app/support/journeys';
+import { enterCode, gone, openTab, press, see, type } from '#test/app/support/journeys';
 import { server } from '#test/app/support/server';
 import { until } from '#test/app/support/until';
 import { confirmWithPassword, newMember, openSecurity, pullToRefresh } from './support';
@@ -106,6 +106,24 @@ describe('codes', () => {
     await enterCode(phone, member);
     await press(phone, 'Done');
     expect(await see(phone, 'Text message')).toBeTruthy();
+  });
+
+  test('a new factor’s code that could not be sent is asked for again, and its tries are counted', async () => {
+    const { member, openPhone } = await newMember({ email: 'owen@example.org' });
+    const phone = await openPhone();
+    await openSecurity(phone, 'How you get codes');
+    await press(phone, 'Change it');
+    await confirmWithPassword(phone, member.password, 'Continue');
+    await server.setMailDown(true);
+    await press(phone, /E-mail/);
+    await see(phone, /Your code could not be sent/).finally(() => server.setMailDown(false));
+
+    await press(phone, 'Send a new code');
+    await see(phone, /Send a new code in 0:/);
+    await type(phone, 'Code', '000000');
+    await see(phone, '2 attempts left');
+    await enterCode(phone, member);
+    await see(phone, 'That is changed');
   });
 });
 

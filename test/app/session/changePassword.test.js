@@ -1,3 +1,4 @@
+import { SIGN_OUT_REASONS } from '#protocol/signing';
 import { MINUTE } from '#protocol/time';
 import {
   atEveryWrite,
@@ -6,6 +7,7 @@ import {
   NEW_PASSWORD,
   newPhone,
   onAnotherPhone,
+  publishEvent,
   reachCodeStep,
   server,
   sessionOf,
@@ -100,7 +102,7 @@ test('a wrong current password or no signal gives the new one no way in', async 
   await expect(change(visit, guess)).rejects.toMatchObject({ kind: 'wrong-password' });
   await changeMeets('lose-request', visit, guess);
   await visit.phone.setOnline(false);
-  await expect(change(visit)).rejects.toMatchObject({ reason: 'offline' });
+  await expect(change(visit)).rejects.toMatchObject({ kind: 'connection-needed' });
 
   expect(await whichUnlock(visit)).toEqual({ old: true, new: false });
 });
@@ -133,6 +135,34 @@ test('a sign-in half done with the old password cannot finish', async () => {
   const answer = signIn.submitCode(await server.codeFor(visit.member));
   await expect(answer).rejects.toMatchObject({ kind: 'challenge-over' });
   expect(signIn.currentFlow().step).toBe('credentials');
+});
+
+describe('the other phone is signed out, and told why, by', () => {
+  async function afterChangeElsewhere(prepare) {
+    const visit = await signedIn();
+    const other = await onAnotherPhone(visit);
+    const act = await prepare(other);
+    await change(visit);
+    expect(other.phone.lodge(other.lodgeId).status).toBe('active');
+
+    await act();
+    await untilAccess(other.phone, other.lodgeId, 'signedOut');
+    expect(other.phone.lodge(other.lodgeId).signedOutReason.message).toBe(
+      SIGN_OUT_REASONS['password-changed'],
+    );
+  }
+
+  test('an RSVP', () =>
+    afterChangeElsewhere(async (other) => {
+      const event = await publishEvent(other);
+      return () => other.phone.load('Services/events/replies').attend(other.lodgeId, event.id);
+    }));
+
+  test('an unlock with a connection', () =>
+    afterChangeElsewhere(({ phone, lodge, lodgeId, member }) => {
+      sessionOf(phone, 'lock').lockLodge(lodgeId);
+      return () => phone.unlock(lodge, member);
+    }));
 });
 
 test('the other phone opens to nothing old, and sends its queued RSVP once he signs in', async () => {

@@ -2,16 +2,17 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import OtpBoxes from 'react-native-otp-textinput';
 import Animated from 'react-native-reanimated';
+import { CODE_DIGITS } from '#protocol/sign-in';
 import { feelRefusal } from '../../Device/haptics';
 import { useLook } from '../../Theme';
 import FieldError from '../FieldError/FieldError';
-import { CODE_LENGTH, codeAfter } from './codeAfter';
+import { codeAfter } from './codeAfter';
 import useStyles from './CodeFieldStyles';
 import useShake from './useShake';
 
 // `setValue` puts the caret in the last character's box and draws no line break, so a closing one
 // moves the caret on to the first empty box.
-const draw = (boxes, code) => boxes?.setValue(`${code}\n`, code.length === CODE_LENGTH);
+const draw = (boxes, code) => boxes?.setValue(`${code}\n`, code.length === CODE_DIGITS);
 
 /**
  * Six boxes that act as one field. The library's own key handling keeps only the first digit of a
@@ -28,7 +29,7 @@ export default function CodeField({ onComplete, error, autoFocus, ref }) {
     if (next === code.current) return;
     code.current = next;
     draw(boxes.current, next);
-    if (next.length === CODE_LENGTH) onComplete?.(next);
+    if (next.length === CODE_DIGITS) onComplete?.(next);
   };
 
   useImperativeHandle(ref, () => ({
@@ -48,7 +49,7 @@ export default function CodeField({ onComplete, error, autoFocus, ref }) {
       <Animated.View style={shaking}>
         <OtpBoxes
           ref={boxes}
-          inputCount={CODE_LENGTH}
+          inputCount={CODE_DIGITS}
           aria-label="Code"
           autoComplete="one-time-code"
           keyboardType="number-pad"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { stepAfterRefusal, stepFrom } from '../../Helpers/signInSteps';
 import {
   beginFactorChange,
   chooseNewFactor,
@@ -10,14 +11,15 @@ import { useCurrentLodge } from '../useCurrentLodge';
 /** The steps from his password to a proven new factor. The old one holds until the last. */
 export default function useFactorChange() {
   const { lodgeId } = useCurrentLodge();
-  const [step, setStep] = useState({ step: 'start' });
+  const [step, setStep] = useState({ step: 'credentials' });
+  const moveOn = (next) => setStep((last) => ({ methods: last.methods, ...next(last) }));
 
   async function follow(call) {
     try {
-      const next = await call;
-      setStep(({ methods }) => ({ methods, ...next }));
+      const next = stepFrom(await call);
+      moveOn(() => next);
     } catch (refusal) {
-      if (refusal.kind === 'challenge-over') setStep({ step: 'timed-out' });
+      moveOn((last) => stepAfterRefusal(last, refusal));
       throw refusal;
     }
   }
@@ -28,6 +30,6 @@ export default function useFactorChange() {
     choose: (method) => follow(chooseNewFactor(lodgeId, step.challengeId, method)),
     resend: () => follow(resendNewFactorCode(lodgeId, step.challengeId)),
     confirm: (code) => follow(confirmNewFactor(lodgeId, step.challengeId, code)),
-    chooseAnother: () => setStep({ ...step, step: 'enrol' }),
+    chooseAnother: () => moveOn(() => ({ step: 'enrol' })),
   };
 }

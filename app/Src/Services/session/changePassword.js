@@ -2,7 +2,7 @@ import { passwordFault } from '#protocol/passwords';
 import { Problem } from '#protocol/problem';
 import { CLOCK_TOLERANCE } from '#protocol/signing';
 import { newId } from '../../Device/crypto';
-import { Unreachable } from '../../Helpers/failures';
+import { PhoneProblem } from '../../Helpers/failures';
 import { postToLodge } from '../client';
 import { lodgeNow } from '../clock';
 import { checkConnection } from '../connection';
@@ -37,7 +37,7 @@ const confirm = (lodgeId, wrap, keep = () => []) =>
 export async function changePassword(lodgeId, { currentPassword, newPassword }) {
   const message = passwordFault(newPassword, currentPassword);
   if (message) throw Problem.invalid([{ field: 'newPassword', message }]);
-  if (!(await checkConnection())) throw new Unreachable('offline');
+  if (!(await checkConnection())) throw new PhoneProblem('connection-needed');
 
   const session = await storedSessions.read(lodgeId);
   const vault = vaultOf(lodgeId);

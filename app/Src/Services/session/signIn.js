@@ -1,5 +1,4 @@
-import { CODE_ATTEMPTS } from '#protocol/sign-in';
-import { SECOND } from '#protocol/time';
+import { stepAfterRefusal, stepFrom } from '../../Helpers/signInSteps';
 import { lockoutBegan, lockoutEnded } from '../../Store/install';
 import { saveState, store } from '../../Store/store';
 import { send } from '../client/send';
@@ -11,25 +10,20 @@ import { amendFlow, currentAttempt, enterStep } from './signInFlow';
 
 export { beginSignIn, endSignIn } from './signInFlow';
 
-const inSeconds = (seconds) => (typeof seconds === 'number' ? Date.now() + seconds * SECOND : null);
-
-function showStep(attempt, { resendAfter, ...step }) {
+function showStep(attempt, step) {
   store.dispatch(lockoutEnded(attempt.flow.lodge.lodgeId));
-  enterStep(attempt, { ...step, resendAt: inSeconds(resendAfter) });
+  enterStep(attempt, stepFrom(step));
 }
 
-async function noteRefusal(attempt, { kind, facts }) {
-  if (facts?.next) showStep(attempt, facts.next);
-  if (kind === 'wrong-code') amendFlow(attempt, { attemptsLeft: facts.attemptsLeft });
-  if (kind === 'challenge-over') enterStep(attempt, { step: 'credentials' });
-  if (attempt.flow.step === 'credentials') attempt.password = null;
-  if (kind === 'locked-out') {
-    const { lodge, username } = attempt.flow;
-    const lockedUntil = inSeconds(facts.retryAfter);
-    store.dispatch(lockoutBegan({ lodge, username, lockedUntil }));
+async function noteRefusal(attempt, refusal) {
+  const { lodge, username } = attempt.flow;
+  const step = stepAfterRefusal(attempt.flow, refusal);
+  if (step.step === 'credentials') attempt.password = null;
+  if (refusal.kind === 'locked-out') {
+    store.dispatch(lockoutBegan({ lodge, username, lockedUntil: step.lockedUntil }));
     await saveState();
-    amendFlow(attempt, { lockedUntil, attemptsLeft: CODE_ATTEMPTS });
   }
+  enterStep(attempt, step);
 }
 
 async function finish(attempt) {

@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import { Banner, Button, Card, PasswordField } from '../../../Components';
 import { credentialsSchema } from '../../../Helpers/credentials';
 import { remedyFor } from '../../../Helpers/setbacks';
-import useAction from '../../../Hooks/useAction';
-import useCountdown from '../../../Hooks/useCountdown';
+import { hasTimedOut } from '../../../Helpers/signInSteps';
+import useAttempts from '../../../Hooks/entry/useAttempts';
 import { useLodge } from '../../../Hooks/useLodges';
 import Lockout from '../Parts/Lockout/Lockout';
 import OtherLodges from '../Parts/OtherLodges/OtherLodges';
@@ -16,7 +16,6 @@ import UsernameField from './UsernameField';
 
 function CredentialsForm({ form, attempt, secretary, firstTime }) {
   const password = useRef(null);
-  const failure = attempt.failure?.kind === 'locked-out' ? null : attempt.failure;
 
   return (
     <FormikProvider value={form}>
@@ -35,27 +34,26 @@ function CredentialsForm({ form, attempt, secretary, firstTime }) {
           returnKeyType="go"
           onSubmitEditing={form.submitForm}
         />
-        <SendButton title="Sign in" action={{ ...attempt, failure }} />
+        <SendButton title="Sign in" action={attempt} />
       </Card>
-      {remedyFor(failure) === 'secretary' && <SecretaryContact secretary={secretary} />}
+      {remedyFor(attempt.failure) === 'secretary' && <SecretaryContact secretary={secretary} />}
     </FormikProvider>
   );
 }
 
-export default function Credentials({ flow, setback, submitCredentials, forgotPassword, end }) {
+export default function Credentials({ flow, submitCredentials, forgotPassword, endSignIn }) {
   const added = useLodge(flow.lodge.lodgeId);
   const signedOut = added?.access === 'signedOut';
   // Unlock sends him here only when he has forgotten his password.
   const fromUnlock = added?.access === 'locked';
   const [forgotten, setForgotten] = useState(fromUnlock);
-  const lockedFor = useCountdown(flow.lockedUntil);
-  const attempt = useAction(submitCredentials);
+  const { attempt, lockedFor } = useAttempts(flow, submitCredentials);
   const form = useFormik({
-    initialValues: { username: flow.username ?? '', password: '' },
+    initialValues: { username: flow.username, password: '' },
     validationSchema: credentialsSchema,
     onSubmit: (credentials) => attempt.run(credentials),
   });
-  const reason = setback?.kind === 'challenge-over' ? setback : added?.signedOutReason;
+  const reason = hasTimedOut(flow) ? flow.refusal : added?.signedOutReason;
 
   if (forgotten) {
     return (
@@ -64,13 +62,13 @@ export default function Credentials({ flow, setback, submitCredentials, forgotPa
         username={form.values.username}
         onSubmit={forgotPassword}
         onSignIn={() => setForgotten(false)}
-        onBack={fromUnlock ? end : () => setForgotten(false)}
+        onBack={fromUnlock ? endSignIn : () => setForgotten(false)}
       />
     );
   }
 
   return (
-    <StepPage lodge={flow.lodge} title="Sign in" onBack={signedOut ? undefined : end}>
+    <StepPage lodge={flow.lodge} title="Sign in" onBack={signedOut ? undefined : endSignIn}>
       {reason && <Banner message={reason.message} />}
       {lockedFor > 0 ? (
         <Lockout secondsLeft={lockedFor} />

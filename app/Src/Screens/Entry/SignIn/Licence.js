@@ -5,23 +5,16 @@ import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';
 import Setback from '../Parts/Setback/Setback';
 import StepPage from '../Parts/StepPage/StepPage';
 
-export default function Licence({ flow, setback, claimLicence, restart }) {
+export default function Licence({ flow: { lodge, refusal }, claimLicence, restart }) {
   const claim = useAction(claimLicence);
 
   return (
-    <StepPage
-      centred
-      lodge={flow.lodge}
-      title="Nearly there"
-      onBack={setback ? restart : undefined}
-    >
-      {setback ? (
+    <StepPage centred lodge={lodge} title="Nearly there" onBack={refusal ? restart : undefined}>
+      {refusal ? (
         <>
-          <Setback failure={setback} />
+          <Setback failure={refusal} />
           <Button kind="accent" title="Retry" onPress={claim.run} />
-          {remedyFor(setback) === 'secretary' && (
-            <SecretaryContact secretary={flow.lodge.secretary} />
-          )}
+          {remedyFor(refusal) === 'secretary' && <SecretaryContact secretary={lodge.secretary} />}
         </>
       ) : (
         <Spinner caption="Registering this phone with your lodge" />

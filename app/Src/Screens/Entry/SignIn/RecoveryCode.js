@@ -1,7 +1,7 @@
 import { FormikProvider, useFormik } from 'formik';
 import { object, string } from 'yup';
 import { Card, TextField } from '../../../Components';
-import useCodeAttempts from '../../../Hooks/entry/useCodeAttempts';
+import useAttempts from '../../../Hooks/entry/useAttempts';
 import AttemptsLeft from '../Parts/AttemptsLeft/AttemptsLeft';
 import Lockout from '../Parts/Lockout/Lockout';
 import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';
@@ -11,11 +11,11 @@ import StepPage from '../Parts/StepPage/StepPage';
 const schema = object({ code: string().trim().required('Enter one of your recovery codes.') });
 
 export default function RecoveryCode({ flow, submitRecoveryCode, onBack }) {
-  const { check, lockedFor, attemptsLeft } = useCodeAttempts(flow, submitRecoveryCode);
+  const { attempt, lockedFor } = useAttempts(flow, submitRecoveryCode);
   const form = useFormik({
     initialValues: { code: '' },
     validationSchema: schema,
-    onSubmit: ({ code }) => check.run(code),
+    onSubmit: ({ code }) => attempt.run(code),
   });
 
   return (
@@ -39,8 +39,8 @@ export default function RecoveryCode({ flow, submitRecoveryCode, onBack }) {
               returnKeyType="go"
               onSubmitEditing={form.submitForm}
             />
-            <AttemptsLeft count={attemptsLeft} />
-            <SendButton title="Continue" action={check} />
+            <AttemptsLeft count={flow.attemptsLeft} />
+            <SendButton title="Continue" action={attempt} />
           </Card>
         </FormikProvider>
       )}

@@ -5,11 +5,11 @@ import StepPage from '../Parts/StepPage/StepPage';
 import Enrol from './Enrol';
 import RecoveryCode from './RecoveryCode';
 
-const NOT_SENT = ['code-not-sent', 'rate-limited'];
-
 export default function SecondFactor(signIn) {
-  const { flow, setback, submitCode, resendCode, chooseFactor, restart } = signIn;
+  const { flow, submitCode, resendCode, chooseFactor, restart } = signIn;
+  // Instead of this code: another way while he is enrolling, and a recovery code ever after.
   const [detour, setDetour] = useState(false);
+  const startDetour = () => setDetour(true);
   const endDetour = () => setDetour(false);
 
   if (flow.method === 'recovery') return <RecoveryCode {...signIn} onBack={restart} />;
@@ -21,20 +21,15 @@ export default function SecondFactor(signIn) {
     <StepPage
       icon={flow.authenticator ? undefined : 'shield-checkmark-outline'}
       title={flow.authenticator ? 'Set up your authenticator' : 'Enter your code'}
-      onBack={flow.enrolling ? () => setDetour(true) : restart}
+      onBack={flow.enrolling ? startDetour : restart}
     >
       <CodeEntry
         step={flow}
-        unsent={NOT_SENT.includes(setback?.kind) ? setback : null}
         onCode={submitCode}
         onResend={resendCode}
-        onChooseAnother={
-          flow.enrolling && flow.methods.length > 1 ? () => setDetour(true) : undefined
-        }
+        onChooseAnother={startDetour}
       />
-      {!flow.enrolling && (
-        <Button kind="plain" title="I cannot get a code" onPress={() => setDetour(true)} />
-      )}
+      {!flow.enrolling && <Button kind="plain" title="I cannot get a code" onPress={startDetour} />}
     </StepPage>
   );
 }

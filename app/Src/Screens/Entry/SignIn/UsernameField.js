@@ -6,8 +6,6 @@ export default function UsernameField(props) {
       name="username"
       label="Username or e-mail"
       autofill="username"
-      autoCapitalize="none"
-      autoCorrect={false}
       inputMode="email"
       {...props}
     />

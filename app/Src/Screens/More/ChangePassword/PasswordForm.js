@@ -1,47 +1,27 @@
 import { FormikProvider } from 'formik';
-import { useRef } from 'react';
-import { PASSWORD_MIN_LENGTH } from '#protocol/passwords';
-import {
-  Banner,
-  Button,
-  Card,
-  DiscardGuard,
-  PasswordField,
-  RuleList,
-  TextField,
-} from '../../../Components';
-import { newPasswordChecks } from '../../../Helpers/newPassword';
+import { Banner, Button, Card, DiscardGuard } from '../../../Components';
+import { remedyFor } from '../../../Helpers/setbacks';
 import usePasswordChange from '../../../Hooks/more/usePasswordChange';
 import { useOnline } from '../../../Hooks/useOnline';
+import NewPasswordFields from '../../Entry/Parts/NewPasswordFields/NewPasswordFields';
 import Setback from '../../Entry/Parts/Setback/Setback';
 
-const SUGGESTED = { autofill: 'new', passwordRules: `minlength: ${PASSWORD_MIN_LENGTH};` };
+const LEAVING_UNCONFIRMED = {
+  title: 'Leave before the lodge answers?',
+  message: 'You will not know whether your password has changed.',
+  confirmTitle: 'Leave anyway',
+  cancelTitle: 'Stay here',
+};
 
-const leadingTo = (field) => ({
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-  onSubmitEditing: () => field.current.focus(),
-});
-
-function Hindrance({ failure, onRetry }) {
-  if (failure?.kind === 'unreachable' && failure.reason !== 'offline') {
-    return (
-      <Banner
-        tone="warning"
-        title="Your password may have changed"
-        message={`${failure.message} Remember both passwords until this is confirmed.`}
-        action={{ title: 'Retry', onPress: onRetry }}
-      />
-    );
-  }
-  return <Setback failure={failure} onRetry={onRetry} />;
+function buttonTitle(online, failure) {
+  if (!online) return 'Connect to continue';
+  return remedyFor(failure) === 'retry' ? 'Retry' : 'Change password';
 }
 
 export default function PasswordForm({ onChanged }) {
   const { form, busy, failure } = usePasswordChange(onChanged);
   const online = useOnline();
-  const password = useRef(null);
-  const confirm = useRef(null);
+  const unanswered = failure?.kind === 'unreachable';
 
   return (
     <FormikProvider value={form}>
@@ -54,34 +34,24 @@ export default function PasswordForm({ onChanged }) {
         />
       )}
       <Card>
-        {/* A password manager saves the new password under the username that it finds here. */}
-        <TextField readOnly name="username" label="Username" autofill="username" />
-        <PasswordField name="current" label="Current password" {...leadingTo(password)} />
-        <PasswordField
-          ref={password}
-          name="password"
-          label="New password"
-          {...SUGGESTED}
-          {...leadingTo(confirm)}
-        />
-        <PasswordField
-          ref={confirm}
-          name="confirm"
-          label="Confirm new password"
-          {...SUGGESTED}
-          returnKeyType="done"
-          onSubmitEditing={form.submitForm}
-        />
-        <RuleList rules={newPasswordChecks(form.values)} />
+        <NewPasswordFields withCurrent />
       </Card>
-      <Hindrance failure={failure} onRetry={form.submitForm} />
+      {unanswered ? (
+        <Banner
+          tone="warning"
+          title="Your password may have changed"
+          message={`${failure.message} Remember both passwords until this is confirmed.`}
+        />
+      ) : (
+        <Setback failure={failure} />
+      )}
       <Button
-        title={online ? 'Change password' : 'Connect to continue'}
+        title={buttonTitle(online, failure)}
         busy={busy}
         disabled={!online}
         onPress={form.submitForm}
       />
-      <DiscardGuard when={form.dirty && !busy} />
+      <DiscardGuard when={form.dirty} {...((busy || unanswered) && LEAVING_UNCONFIRMED)} />
     </FormikProvider>
   );
 }

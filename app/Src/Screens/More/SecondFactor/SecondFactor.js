@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { Banner, Message, Page, Text } from '../../../Components';
+import { FACTORS } from '../../../Helpers/factors';
+import { hasTimedOut } from '../../../Helpers/signInSteps';
 import useFactorChange from '../../../Hooks/more/useFactorChange';
 import useMember from '../../../Hooks/more/useMember';
 import CodeEntry from '../../Entry/Parts/CodeEntry/CodeEntry';
 import FactorChoice from '../../Entry/Parts/FactorChoice/FactorChoice';
 import PasswordDialog from '../Parts/PasswordDialog/PasswordDialog';
-import { FACTOR_NAMES } from '../Parts/wording';
+
+const UNKNOWN_FACTOR = { title: 'Your sign-in code', icon: 'keypad-outline' };
 
 function PresentFactor({ step, begin }) {
   const member = useMember();
   const [asking, setAsking] = useState(false);
   return (
     <>
-      {step.step === 'timed-out' && (
+      {hasTimedOut(step) && (
         <Banner
           tone="warning"
           title="That timed out"
@@ -20,9 +23,8 @@ function PresentFactor({ step, begin }) {
         />
       )}
       <Message
-        icon="keypad-outline"
-        title={FACTOR_NAMES[member?.mfaMethod] ?? 'Your sign-in code'}
-        message="This is where your six-digit code comes from when you sign in. You can choose another way, or move to a new authenticator."
+        {...(FACTORS[member?.mfaMethod] ?? UNKNOWN_FACTOR)}
+        message="This is where your 6-digit code comes from when you sign in. You can choose another way, or move to a new authenticator."
         action={{ title: 'Change it', onPress: () => setAsking(true) }}
       />
       {asking && (

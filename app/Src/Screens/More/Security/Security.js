@@ -1,6 +1,6 @@
 import { Page, Row, RowGroup, Section } from '../../../Components';
+import { FACTORS } from '../../../Helpers/factors';
 import useMember from '../../../Hooks/more/useMember';
-import { FACTOR_NAMES } from '../Parts/wording';
 
 export default function Security({ navigation }) {
   const member = useMember();
@@ -18,7 +18,7 @@ export default function Security({ navigation }) {
           <Row
             icon="keypad-outline"
             title="How you get codes"
-            subtitle={FACTOR_NAMES[member?.mfaMethod]}
+            subtitle={FACTORS[member?.mfaMethod]?.title}
             onPress={open('SecondFactor')}
           />
           <Row

@@ -15,12 +15,12 @@ export default function AuthenticatorSetUp({ authenticator: { uri, key } }) {
   return (
     <Card>
       <Text variant="lead" heading>
-        1. Open the app
+        1. Add your lodge
       </Text>
-      <Text>Say yes when it offers to add your lodge.</Text>
+      <Text>Open your authenticator app, and say yes when it asks.</Text>
       <Button
         icon="open-outline"
-        title="Open authenticator"
+        title="Open the app"
         onPress={async () => setNoApp(!(await open(uri)))}
       />
       {noApp && (

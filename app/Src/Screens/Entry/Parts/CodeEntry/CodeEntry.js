@@ -1,6 +1,6 @@
 import { CODE_DIGITS } from '#protocol/sign-in';
 import { Button } from '../../../../Components';
-import useCodeAttempts from '../../../../Hooks/entry/useCodeAttempts';
+import useAttempts from '../../../../Hooks/entry/useAttempts';
 import AuthenticatorSetUp from '../AuthenticatorSetUp/AuthenticatorSetUp';
 import Lockout from '../Lockout/Lockout';
 import CodeCard from './CodeCard';
@@ -8,7 +8,7 @@ import Resend from './Resend';
 
 const ASK = `Enter the ${CODE_DIGITS}-digit code`;
 
-function promptFor({ method, sentTo, authenticator }, unsent) {
+function promptFor({ method, sentTo, authenticator, unsent }) {
   if (authenticator) return `${ASK} that it shows.`;
   if (method === 'authenticator') return `${ASK} from your authenticator app.`;
   if (unsent) return `${ASK} once it has been sent.`;
@@ -16,9 +16,8 @@ function promptFor({ method, sentTo, authenticator }, unsent) {
   return `If the lodge has your e-mail address, a ${CODE_DIGITS}-digit code is on its way.`;
 }
 
-/** Asks for a one-time code. `unsent` is the failure, if any, of the first try at sending it. */
-export default function CodeEntry({ step, unsent, onCode, onResend, onChooseAnother }) {
-  const { check, lockedFor, attemptsLeft } = useCodeAttempts(step, onCode);
+export default function CodeEntry({ step, onCode, onResend, onChooseAnother }) {
+  const { attempt, lockedFor } = useAttempts(step, onCode);
   if (lockedFor > 0) return <Lockout secondsLeft={lockedFor} />;
 
   return (
@@ -26,15 +25,13 @@ export default function CodeEntry({ step, unsent, onCode, onResend, onChooseAnot
       {step.authenticator && <AuthenticatorSetUp authenticator={step.authenticator} />}
       <CodeCard
         title={step.authenticator && '2. Come back here'}
-        prompt={promptFor(step, unsent)}
-        check={check}
-        attemptsLeft={attemptsLeft}
-        autoFocus={!step.authenticator && !unsent}
+        prompt={promptFor(step)}
+        check={attempt}
+        attemptsLeft={step.attemptsLeft}
+        autoFocus={!step.authenticator && !step.unsent}
       />
-      {step.method !== 'authenticator' && (
-        <Resend step={step} unsent={unsent} onResend={onResend} />
-      )}
-      {onChooseAnother && (
+      {step.method !== 'authenticator' && <Resend step={step} onResend={onResend} />}
+      {step.enrolling && step.methods.length > 1 && (
         <Button kind="plain" title="Choose another way" onPress={onChooseAnother} />
       )}
     </>

@@ -1,13 +1,7 @@
 import { Row, RowGroup, Spinner } from '../../../../Components';
+import { FACTORS } from '../../../../Helpers/factors';
 import useAction from '../../../../Hooks/useAction';
 import Setback from '../Setback/Setback';
-
-// The ways that need nothing installed come first.
-const WAYS = [
-  { method: 'sms', icon: 'chatbubble-outline', title: 'Text message' },
-  { method: 'email', icon: 'mail-outline', title: 'E-mail' },
-  { method: 'authenticator', icon: 'keypad-outline', title: 'Authenticator app' },
-];
 
 export default function FactorChoice({ methods, onChoose }) {
   const choice = useAction(onChoose);
@@ -15,7 +9,7 @@ export default function FactorChoice({ methods, onChoose }) {
   return (
     <>
       <RowGroup>
-        {WAYS.map(({ method, ...way }) => {
+        {Object.entries(FACTORS).map(([method, way]) => {
           const offer = methods.find((offered) => offered.method === method);
           if (!offer) return null;
           return (

@@ -3,9 +3,6 @@ import { Button, Card, Text } from '../../../../Components';
 import useOtherApps from '../../../../Hooks/entry/useOtherApps';
 import useStyles from './RecoveryCodesStyles';
 
-// Any larger, and a code would break across two lines and read as two.
-const MOST_CODE_SCALE = 1.5;
-
 export default function RecoveryCodes({ codes, lodgeName, onDone }) {
   const styles = useStyles();
   const { copy } = useOtherApps();
@@ -18,14 +15,10 @@ export default function RecoveryCodes({ codes, lodgeName, onDone }) {
         home: they are shown only now.
       </Text>
       <Card>
-        <View role="list">
-          {codes.map((code, place) => (
-            <View
-              key={code}
-              role="listitem"
-              style={[styles.code, place % 2 === 0 && styles.stripe]}
-            >
-              <Text bold selectable align="center" maxFontSizeMultiplier={MOST_CODE_SCALE}>
+        <View role="list" style={styles.codes}>
+          {codes.map((code) => (
+            <View key={code} role="listitem" style={styles.code}>
+              <Text bold selectable align="center">
                 {code}
               </Text>
             </View>

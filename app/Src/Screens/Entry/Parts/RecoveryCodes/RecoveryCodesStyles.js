@@ -1,6 +1,7 @@
 import { makeStyles } from '../../../../Theme';
 
 export default makeStyles(({ colors, space, radius }) => ({
-  code: { paddingVertical: space.sm, borderRadius: radius.control },
-  stripe: { backgroundColor: colors.tint },
+  codes: { gap: space.xs },
+  // Each has a box, so that one which large text breaks across two lines still reads as one.
+  code: { padding: space.sm, borderRadius: radius.control, backgroundColor: colors.tint },
 }));

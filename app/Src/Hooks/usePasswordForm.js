@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useRef } from 'react';
-import { fieldErrorsOf } from '../../Helpers/failures';
-import useAction from '../useAction';
+import { fieldErrorsOf } from '../Helpers/failures';
+import useAction from './useAction';
 
 /**
  * A form that sends a password. `fields` maps the lodge's field names to the form's: a refusal of
