@@ -18,4 +18,5 @@ const install = createSlice({
 });
 
 export const { installNamed, lockoutBegan, lockoutEnded } = install.actions;
-export const installReducer = install.reducer;
+
+export default install.reducer;

@@ -23,4 +23,5 @@ const lodges = createSlice({
 
 export const { membershipStored, membershipChanged, membershipRemoved, lodgeChosen } =
   lodges.actions;
-export const lodgesReducer = lodges.reducer;
+
+export default lodges.reducer;

@@ -27,4 +27,5 @@ const sessions = createSlice({
 
 export const { appStarted, connectionChanged, lodgeOpened, lodgeClosed, syncBegan, syncEnded } =
   sessions.actions;
-export const sessionsReducer = sessions.reducer;
+
+export default sessions.reducer;

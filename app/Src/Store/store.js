@@ -1,10 +1,10 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
-import { installReducer } from './install';
-import { lodgesReducer } from './lodges';
+import installReducer from './install';
+import lodgesReducer from './lodges';
 import { persistence } from './persisted';
 import readingReducer from './reading';
-import { sessionsReducer } from './sessions';
+import sessionsReducer from './sessions';
 import transfersReducer from './transfers';
 
 const reducer = combineReducers({
