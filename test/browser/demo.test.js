@@ -48,7 +48,7 @@ test('the demo works from nothing but what it prints', { timeout: 15 * MINUTE },
     await phone.type('Code', await codeSent('text'));
     await declineOffers(phone);
     await phone.press(`Attend: ${MEETING}`);
-    await phone.page.getByText(MEETING, { exact: true }).click();
+    await phone.tap(phone.page.getByText(MEETING, { exact: true }));
     for (const guest of GUESTS) {
       await phone.type('Guest’s name', guest);
       await phone.press('Add guest');

@@ -24,7 +24,7 @@ test('a member activates, signs in and attends with two guests, and a restart lo
   await signIn(phone, member);
 
   await phone.press(`Attend: ${title}`);
-  await phone.page.getByText(title, { exact: true }).first().click();
+  await phone.tap(phone.page.getByText(title, { exact: true }).first());
   for (const guest of GUESTS) {
     await phone.type('Guest’s name', guest);
     await phone.press('Add guest');

@@ -116,7 +116,7 @@ test('an empty installed server becomes a lodge whose member joins, attends and 
   await phone.see('March summons');
   await phone.press(/Events/);
   await phone.press('Attend: Regular meeting');
-  await phone.page.getByText('Regular meeting', { exact: true }).click();
+  await phone.tap(phone.page.getByText('Regular meeting', { exact: true }));
   await phone.type('Guest’s name', 'Zoë Marsh');
   await phone.press('Add guest');
   await phone.see('Attending with 1 guest');

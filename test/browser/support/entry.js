@@ -27,13 +27,13 @@ export async function chooseOwnPassword(phone, password) {
 }
 
 /** Says "Not now" to whatever is offered after a sign-in, until Lodge Home shows. */
-export async function declineOffers({ page }) {
+export async function declineOffers({ page, tap }) {
   const home = page.getByRole('tablist');
   const offer = page.getByRole('button', { name: 'Not now' });
   for (;;) {
     await home.or(offer).waitFor();
     if (await home.isVisible()) return;
-    await offer.click();
+    await tap(offer);
   }
 }
 

@@ -1,6 +1,7 @@
 import { SECOND } from '#protocol/time';
 import { axeFaults } from './axe.js';
 import { LOOKS, settle } from './display.js';
+import { newFinger } from './finger.js';
 import { layoutFaults } from './layout.js';
 
 const PATIENCE = 30 * SECOND;
@@ -27,8 +28,10 @@ function handsOn(page) {
     PRESSABLE_ROLES.map((role) => page.getByRole(role, { name, exact: true })).reduce((all, one) =>
       all.or(one),
     );
+  const tap = newFinger();
   return {
-    press: (name) => first(pressable(name)).click(),
+    tap,
+    press: (name) => tap(first(pressable(name))),
     type: (label, text) => first(page.getByLabel(label, { exact: true })).fill(text),
     see: (text) => first(page.getByText(text)).waitFor(),
     gone: (text) => first(page.getByText(text)).waitFor({ state: 'detached' }),

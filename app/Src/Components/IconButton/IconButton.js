@@ -2,12 +2,11 @@ import Icon from '../Icon/Icon';
 import Touchable from '../Touchable/Touchable';
 import useStyles from './IconButtonStyles';
 
-export default function IconButton({ icon, label, onPress, tone = 'primary', filled, disabled }) {
+export default function IconButton({ icon, tone = 'primary', filled, disabled, ...touch }) {
   const styles = useStyles();
   return (
     <Touchable
-      label={label}
-      onPress={onPress}
+      {...touch}
       disabled={disabled}
       style={[styles.button, filled && styles.filled, disabled && styles.disabled]}
     >

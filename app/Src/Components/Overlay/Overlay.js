@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal, Platform, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useCalmMotion } from '../../Theme';
+import oncePerTap from '../Touchable/oncePerTap';
 import useStyles from './OverlayStyles';
 
 const CoverBeneath = createContext(() => {});
@@ -30,7 +31,7 @@ export default function Overlay({ label, onClose, children }) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+        <Pressable aria-hidden tabIndex={-1} onPress={oncePerTap(onClose)} style={styles.scrim} />
         <CoverBeneath value={setCovered}>{children}</CoverBeneath>
       </GestureHandlerRootView>
     </Modal>

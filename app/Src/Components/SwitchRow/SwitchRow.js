@@ -1,6 +1,7 @@
 import { Pressable, Switch, View } from 'react-native';
 import { useLargeText, useLook } from '../../Theme';
 import Row from '../Row/Row';
+import oncePerTap from '../Touchable/oncePerTap';
 import useStyles from './SwitchRowStyles';
 
 /** The words toggle it too, since the phone's own switch is small for a thumb. */
@@ -13,7 +14,7 @@ export default function SwitchRow({ label, value, onChange, disabled, ...row }) 
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => disabled || onChange(!value)}
+        onPress={oncePerTap(() => disabled || onChange(!value))}
         style={!stacked && styles.words}
       >
         <Row {...row} />
