@@ -2,6 +2,17 @@ import { TIME_HEADER } from '#protocol/headers';
 import { Problem } from '#protocol/problem';
 import { bookOf, pdfTitled, publisherOf } from '#test/support/documents';
 
+const ROLL_OF_MASTERS = [
+  '<center>Compiled from the minute books.</center>\n\n![The honours board][board]\n',
+  '- Gaps\n  1. The war years\n  2. The flood\n',
+  '| Year | Master | Senior Warden | Notes |\n| --- | --- | --- | --- |',
+  ...Array.from(
+    { length: 200 },
+    (_, year) => `| ${1820 + year} | J. Nance | A. Trew | Vol. 2<br>p. 9 |`,
+  ),
+  '\n[board]: board.jpg',
+].join('\n');
+
 async function signInAt(tab, { server, phone, addSampleLodge }, wanted = { content: true }) {
   const lodge = await addSampleLodge(wanted);
   await phone.signIn(lodge, await server.addMember(lodge));
@@ -62,7 +73,7 @@ export default {
 
   async 'reading a book'(stage) {
     const { phone, shot } = stage;
-    await signInAt('Library', stage);
+    const { publish, sync } = await signInAt('Library', stage);
     await phone.press('Download: Your First Year');
     await phone.see('Ready');
     await phone.press(/^Your First Year/);
@@ -78,6 +89,20 @@ export default {
     await phone.press('Text size');
     await phone.press('Large');
     await shot('reader-text-size');
+
+    await phone.press('Medium');
+    await phone.press('Close');
+    await phone.press('Back');
+    await publish.book({ title: 'A Roll of Masters' }, Buffer.from(ROLL_OF_MASTERS));
+    await sync();
+    await phone.press('Download: A Roll of Masters');
+    await phone.press(/^A Roll of Masters.*Ready/);
+    await phone.see('The honours board');
+    await shot('reader-wide-table');
+    await phone.press('Next page');
+    await phone.press(/^Contents/);
+    await phone.see(/^Page 3$/);
+    await shot('reader-no-headings');
   },
 
   async 'opening files'(stage) {

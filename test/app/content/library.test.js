@@ -66,17 +66,30 @@ test('a book of 1,000 pages draws only the one that is open', async () => {
   expect(phone.screen.getAllByText(/The lamp is lit/)).toHaveLength(1);
 });
 
+test('a book with no headings offers pages to jump to, and a nested list keeps its numbers', async () => {
+  const prose = `${'A steady hand makes a straight wall. '.repeat(45)}\n\n`.repeat(41);
+  const { phone } = await withBookReady(Buffer.from(`${prose}- Toasts\n\n  7. Absent brethren`));
+  await press(phone, /The Guide/);
+  await press(phone, /Contents/);
+  await press(phone, 'Page 35');
+  await press(phone, /Page 35 of 41/);
+  await press(phone, 'Page 41');
+  await see(phone, '7.');
+});
+
 test('a book’s pictures, links and HTML are shown as words, and load nothing', async () => {
   const text = [
     '![Our crest](https://tracker.invalid/a.png)',
     '[![](//tracker.invalid/b.png)](https://tracker.invalid)',
     '[the Province](https://tracker.invalid)',
-    '<img src=x>',
+    '<img src="https://tracker.invalid/c.png">',
+    '<!-- a note -->\n<center>I, <Name>,<br>do <u>promise</u></center>',
   ];
   const { phone } = await withBookReady(Buffer.from(text.join('\n\n')));
   await press(phone, /The Guide/);
   await see(phone, '[Picture: Our crest]');
-  await see(phone, '<img src=x>');
+  await see(phone, 'I, <Name>, do promise');
+  expect(phone.screen.getAllByText('[Picture]')).toHaveLength(2);
 
   fireEvent.press(await see(phone, 'the Province'));
   fireEvent.press(await see(phone, '[Picture]'));

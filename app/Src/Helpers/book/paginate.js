@@ -1,4 +1,6 @@
+import { BETWEEN_BLOCKS, carryOver } from './carryOver';
 import { outlineOf } from './outline';
+import { tidy } from './tidy';
 
 // In characters, so that a page number means the same at every text size.
 const SHORTEST_PAGE = 200;
@@ -8,21 +10,10 @@ const LONGEST_PAGE = 8000;
 const CHAPTER_LEVEL = 2;
 const DEEPEST_IN_CONTENTS = 3;
 
-// Best first: between blocks, between lines, between words.
-const BREAKS = [/\n[ \t]*\n(?=\S)/, /\n/, / /];
+// Best first: between blocks, between a list's items, between lines, between words.
+const BREAKS = [BETWEEN_BLOCKS, /\n(?=\S)/, /\n/, / /];
 
-const FRONT_MATTER = /^---\n(?:[\w-]+:.*\n(?:[ -] .*\n)*)+---\n/;
-const EMBEDDED_PICTURE = /data:image\/[\w+]+;base64,[\w+/=]*/g;
 const TITLE_MARKUP = /\\(.)|\]\([^)]*\)|!?\[|[*`\]]|\b_+|_+\b|\s(?:#+|\{#.*\})\s*$/g;
-
-function tidy(source) {
-  let text = source.startsWith('\uFEFF') ? source.slice(1) : source;
-  if (text.includes('\r')) text = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
-  // A British Mac types # with the Option key, which also makes the next space a no-break one.
-  text = text.replaceAll('#\u00A0', '# ');
-  if (text.includes(';base64,')) text = text.replace(EMBEDDED_PICTURE, 'picture');
-  return (text.startsWith('---') ? text.replace(FRONT_MATTER, '') : text).trim();
-}
 
 /** Where the page that begins at `start` would end if no heading came first. */
 function naturalEnd(text, start, fence) {
@@ -64,7 +55,7 @@ export function paginate(source) {
         contents.push({ title: plainTitle, level, page: pages.length + 1 });
       }
     }
-    pages.push(text.slice(start, end));
+    pages.push(carryOver(pages.at(-1) ?? '', text.slice(start, end)));
     start = end;
   } while (start < text.length);
 

@@ -46,6 +46,29 @@ test('an embedded picture takes up no pages', () => {
   expect(pages).toEqual(['![Crest](picture)']);
 });
 
+test('a link or a picture whose address is at the end of the book is still one', () => {
+  const text = `![][Image1] [Province][p], notes [1][2]\n\n${BOOK}[image1]: a.png\n[p]: b.html`;
+  expect(paginate(text).pages[0]).toMatch('![]() [Province](), notes [1][2]');
+});
+
+test('every page of a long table has its head, and the page after it has none', () => {
+  const head = '| Year | Master |\n| --- | :-- |\n';
+  const { pages } = paginate(`${head}${'| 1901 | W. Bro. John Smith |\n'.repeat(400)}\n${BOOK}`);
+  expect(pages.filter((page) => page.startsWith(head)).length).toBeGreaterThan(2);
+  for (const page of pages) expect(page.startsWith(head)).toBe(page.includes('1901'));
+});
+
+test('clauses that are all typed as 1 keep counting from page to page', () => {
+  const { pages } = paginate(`By-laws\n\n${`1. ${PARAGRAPH}   - and so on\n\n`.repeat(15)}`);
+  expect(pages.map((page) => page.split(/\s/)[0])).toEqual(['By-laws', '6.', '11.']);
+  expect(pages[2]).toContain('\n    - and so on');
+});
+
+test('a list that its author numbered ends where he starts again', () => {
+  const clauses = [1, 2, 3, 4, 5, 6, 1, 2].map((number) => `${number}. ${PARAGRAPH}`);
+  expect(paginate(clauses.join('')).pages[1]).toMatch(/^1\. /);
+});
+
 test('whatever the text, its pages hold all of it, and none is too long or ends mid-character', () => {
   const parts = ['# A\n', '### B\n', '```\n', '---\n', '\n', 'word ', 'x', '🙂', PARAGRAPH];
   const run = fc.tuple(fc.constantFrom(...parts), fc.constantFrom(1, 1, 7, 5000));

@@ -12,9 +12,7 @@ export default function bookStyles({ colors, tones, fonts, space, radius }, font
   });
   const body = { ...face(fonts.regular, fontSize, 1.65), color: colors.text };
   const code = { backgroundColor: colors.tint, borderWidth: 0, borderRadius: radius.control };
-  const marker = { marginLeft: 0, marginRight: space.sm, minWidth: fontSize * fontScale };
-  // Cells too narrow for a word go onto a line of their own.
-  const cell = { minWidth: 6 * fontSize * fontScale };
+  const cell = { minWidth: Math.ceil(6.5 * fontSize * fontScale) };
 
   return {
     body: { ...body, gap: space.lg },
@@ -39,12 +37,12 @@ export default function bookStyles({ colors, tones, fonts, space, radius }, font
     },
     bullet_list: { gap: space.sm },
     ordered_list: { gap: space.sm },
-    bullet_list_icon: { ...marker, fontFamily: fonts.bold },
-    ordered_list_icon: marker,
+    itemMarker: { ...body, marginRight: space.sm, minWidth: fontSize * fontScale },
+    itemWords: { flex: 1, gap: space.sm },
     code_inline: { ...code, padding: 0 },
     code_block: code,
     fence: code,
-    table: { borderWidth: 0 },
+    tableRows: { flexGrow: 1, flexDirection: 'column' },
     tr: { flexWrap: 'wrap', borderColor: colors.border },
     th: { ...cell, fontFamily: fonts.semibold },
     td: cell,
