@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Banner, Message, Page, Spinner } from '../../../Components';
+import { Message, Page, Spinner } from '../../../Components';
 import useDownload from '../../../Hooks/content/useDownload';
 import useItem from '../../../Hooks/content/useItem';
 import useOpenCopy from '../../../Hooks/content/useOpenCopy';
@@ -8,6 +8,7 @@ import DownloadWait from '../DownloadWait/DownloadWait';
 import MarkdownPages from '../MarkdownPages/MarkdownPages';
 import PdfPages from '../PdfPages/PdfPages';
 import Unavailable from '../Unavailable/Unavailable';
+import UpdateNote from './UpdateNote';
 
 const UNREADABLE_PDF = 'It is damaged, or has a password. Ask your Secretary to publish it again.';
 
@@ -36,14 +37,6 @@ function OpenCopy({ header, copy, note }) {
   const shared = { header, note, itemId: copy.id };
   if (opened.pages) return <MarkdownPages {...shared} book={opened} />;
   return <PdfPages {...shared} uri={opened.uri} onFailure={() => setUnreadable(true)} />;
-}
-
-function UpdateNote({ download: { percent } }) {
-  const message =
-    percent === undefined
-      ? 'This is not the latest version.'
-      : `Getting a newer version, ${percent}%`;
-  return <Banner quiet tone="warning" message={message} />;
 }
 
 function Document({ itemType, item }) {
