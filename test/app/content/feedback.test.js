@@ -1,8 +1,9 @@
 import { fireEvent } from '@testing-library/react-native/pure';
-import { DAY } from '#protocol/time';
+import { DAY, MINUTE } from '#protocol/time';
 import { joinNewLodge } from '../support/content';
 import { gone, openTab, press, see, type, unlock } from '../support/journeys';
 import { server } from '../support/server';
+import { until } from '../support/until';
 
 async function write(phone, message = 'Is anyone driving from the station?') {
   await type(phone, 'Subject', 'A lift');
@@ -73,6 +74,22 @@ test('the limits are shown beside their fields, and a failed save keeps what he 
   await see(phone, /storage is full/);
   expect(phone.screen.getByLabelText('Message')).toHaveDisplayValue('Long enough now.');
   expect(await publish.admin('GET', 'feedback')).toEqual([]);
+});
+
+test('a half-written message outlasts a lock, sealed, and is gone once he discards it', async () => {
+  const { phone, member, lodgeId } = await atFeedback();
+  await type(phone, 'Message', 'About the raffle');
+  await phone.background();
+  await until(() => Boolean(phone.record(lodgeId, 'feedbackDraft')));
+  expect(phone.holds('About the raffle')).toEqual([]);
+  phone.moveClock(6 * MINUTE);
+  await phone.foreground();
+  await unlock(phone, member);
+  await phone.screen.findByDisplayValue('About the raffle');
+
+  await press(phone, 'Back');
+  await press(phone, 'Discard');
+  await until(() => !phone.record(lodgeId, 'feedbackDraft'));
 });
 
 test('“Tell the Secretary” on a closed event opens the form, filled in', async () => {

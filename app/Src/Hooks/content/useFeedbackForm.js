@@ -1,22 +1,19 @@
 import { useFormik } from 'formik';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { feedbackChecks } from '#protocol/feedback';
 import { notify } from '../../Components';
+import { judgedBy } from '../../Helpers/judgedBy';
 import { queueFeedback } from '../../Services/content/feedback';
 import useAction from '../useAction';
 import { useCurrentLodge } from '../useCurrentLodge';
 import { useOnline } from '../useOnline';
+import useFeedbackDraft from './useFeedbackDraft';
 
 const BLANK = { category: 'question', subject: '', body: '', refType: 'none', refId: null };
 
-const passing = (check) =>
-  string().test(
-    (text = '', { createError }) => !check(text) || createError({ message: check(text) }),
-  );
-
 const validationSchema = object({
-  subject: passing(feedbackChecks.subject),
-  body: passing(feedbackChecks.body),
+  subject: judgedBy(feedbackChecks.subject),
+  body: judgedBy(feedbackChecks.body),
 });
 
 export default function useFeedbackForm(filledIn) {
@@ -39,5 +36,6 @@ export default function useFeedbackForm(filledIn) {
     validationSchema,
     onSubmit: run,
   });
+  useFeedbackDraft(lodgeId, form);
   return { form, failure };
 }

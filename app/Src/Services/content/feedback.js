@@ -1,6 +1,7 @@
 import { newId } from '../../Device/crypto';
+import { isOpen } from '../memberships';
 import { addOutboxKind, enqueue } from '../outbox';
-import { updateRecord } from '../records';
+import { readRecord, updateRecord } from '../records';
 
 export function addFeedbackToOutbox() {
   addOutboxKind('feedback', {
@@ -16,5 +17,15 @@ export function addFeedbackToOutbox() {
   });
 }
 
-export const queueFeedback = (lodgeId, feedback) =>
-  enqueue(lodgeId, 'feedback', newId(), () => feedback);
+export const draftOf = (lodgeId) => readRecord(lodgeId, 'feedbackDraft') ?? null;
+
+/** A locked lodge keeps the draft that it has. A failure is not told: he is looking elsewhere. */
+export async function keepDraft(lodgeId, draft) {
+  if (!isOpen(lodgeId) || draft === draftOf(lodgeId)) return;
+  await updateRecord(lodgeId, 'feedbackDraft', () => draft).catch(() => {});
+}
+
+export async function queueFeedback(lodgeId, feedback) {
+  await enqueue(lodgeId, 'feedback', newId(), () => feedback);
+  await keepDraft(lodgeId, null);
+}
