@@ -1,4 +1,9 @@
 import { fireEvent, waitFor } from '@testing-library/react-native/pure';
+import { MINUTE } from '#protocol/time';
+import { newPhone } from './phone';
+
+// With an empty cache the first launch compiles the whole app, which no test's time should pay for.
+beforeAll(async () => (await newPhone().launch({ screens: true })).kill(), 15 * MINUTE);
 
 /** Waits for these words, as a whole text or a pattern. */
 export const see = async (phone, words) => (await phone.screen.findAllByText(words))[0];
