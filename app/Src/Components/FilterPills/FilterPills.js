@@ -3,6 +3,9 @@ import Text from '../Text/Text';
 import Touchable from '../Touchable/Touchable';
 import useStyles from './FilterPillsStyles';
 
+// At double size the pills would fill a small screen, and hide the list that they filter.
+const GROWTH = 1.5;
+
 export default function FilterPills({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
@@ -18,7 +21,12 @@ export default function FilterPills({ label, options, value, onChange }) {
             style={styles.target}
           >
             <View style={[styles.pill, chosen && styles.chosen]}>
-              <Text variant="caption" bold={chosen} style={chosen && styles.chosenWords}>
+              <Text
+                variant="caption"
+                bold={chosen}
+                maxFontSizeMultiplier={GROWTH}
+                style={chosen && styles.chosenWords}
+              >
                 {option.count ? `${option.label} (${option.count})` : option.label}
               </Text>
             </View>
