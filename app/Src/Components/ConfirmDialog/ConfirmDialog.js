@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../Button/Button';
 import Overlay from '../Overlay/Overlay';
 import Text from '../Text/Text';
+import ToastHost from '../ToastHost/ToastHost';
 import useStyles from './ConfirmDialogStyles';
 
+/** The app's toasts lie under a dialog. With `showsToasts` they lie over it, and close with it. */
 export default function ConfirmDialog({
   visible,
   title,
@@ -14,6 +16,7 @@ export default function ConfirmDialog({
   cancelTitle = 'Cancel',
   destructive,
   busy,
+  showsToasts,
   onConfirm,
   onCancel,
   children,
@@ -47,6 +50,7 @@ export default function ConfirmDialog({
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
+      {showsToasts && <ToastHost />}
     </Overlay>
   );
 }

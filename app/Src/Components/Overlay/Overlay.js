@@ -1,8 +1,8 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal, Platform, Pressable } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useCalmMotion } from '../../Theme';
 import oncePerTap from '../Touchable/oncePerTap';
+import HiddenWhenAway from './HiddenWhenAway';
 import useStyles from './OverlayStyles';
 
 const CoverBeneath = createContext(() => {});
@@ -30,10 +30,10 @@ export default function Overlay({ label, onClose, children }) {
       animationType={calm ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
+      <HiddenWhenAway>
         <Pressable aria-hidden tabIndex={-1} onPress={oncePerTap(onClose)} style={styles.scrim} />
         <CoverBeneath value={setCovered}>{children}</CoverBeneath>
-      </GestureHandlerRootView>
+      </HiddenWhenAway>
     </Modal>
   );
 }

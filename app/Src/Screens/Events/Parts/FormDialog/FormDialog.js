@@ -9,6 +9,7 @@ export default function FormDialog({ title, values, schema, onSave, onClose, chi
       {({ submitForm, isSubmitting }) => (
         <ConfirmDialog
           visible
+          showsToasts
           title={title}
           confirmTitle="Save"
           busy={isSubmitting}
