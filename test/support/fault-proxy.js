@@ -28,6 +28,7 @@ export async function startFaultProxy(upstreamUrl) {
     none: forward,
     'lose-request': async () => null,
     'lose-reply': (request) => forward(request).then(() => null),
+    'send-twice': (request) => forward(request).then(() => forward(request)),
     'hold-request': (request) => hold().then(() => forward(request)),
     'hold-reply': (request) => forward(request).then((reply) => hold().then(() => reply)),
     delay: (request, { ms }) => pause(ms).then(() => forward(request)),

@@ -3,6 +3,7 @@ import { Problem } from '#protocol/problem';
 import { HOUR, MINUTE } from '#protocol/time';
 import {
   attendingOf,
+  NEW_PASSWORD,
   newPhone,
   onAnotherPhone,
   publishEvent,
@@ -10,6 +11,7 @@ import {
   server,
   sessionOf,
   signedIn,
+  unlocksOffline,
   untilHeld,
 } from './support';
 
@@ -51,6 +53,16 @@ test('a replay, a changed body or query, another lodge’s licence and a bare to
     status: 'attending',
     revision: 1,
   });
+});
+
+test('a password change that the phone itself sends again, on a dropped line, succeeds', async () => {
+  const visit = await signedIn();
+  await server.proxy.add({ fault: 'send-twice', path: '/auth/password', times: 1 });
+  await sessionOf(visit.phone, 'changePassword').changePassword(visit.lodgeId, {
+    currentPassword: visit.member.password,
+    newPassword: NEW_PASSWORD,
+  });
+  expect(await unlocksOffline(visit, NEW_PASSWORD)).toBe(true);
 });
 
 test.each([9, -9])('with the clock %d hours off all works, by the server’s time', async (hours) => {
@@ -122,6 +134,8 @@ test('no signal, a slow lodge, a server that is down and a bad certificate are e
   const reason = async () => (await phone.sync(lodgeId)).reason;
 
   await server.proxy.add({ fault: 'answer', path: '/sync', status: 502, times: 1 });
+  expect(await reason()).toBe('no-answer');
+  await server.proxy.add({ fault: 'lose-request', path: '/sync', times: 1 });
   expect(await reason()).toBe('no-answer');
   await server.proxy.add({ fault: 'hold-request' });
   phone.network.timeout = 50;

@@ -9,8 +9,12 @@ import { lodgeNow, setLodgeTime } from '../clock';
 import { isOnline } from '../connection';
 import { signRequest } from './signRequest';
 
-const CERTIFICATE_WORDS = /cert|ssl|tls|trust anchor/i;
+const CERTIFICATE_WORDS = /certific|chain validation/i;
 const GATEWAY_STATUSES = [502, 503, 504];
+
+// When a connection drops, the phone's own networking may send a request again unasked. The lodge
+// refuses that copy as a replay, though it has acted on the first.
+const WORTH_SIGNING_AGAIN = ['clock-skew', 'bad-signature'];
 
 const http = axios.create({
   timeout: 20 * SECOND,
@@ -31,9 +35,10 @@ function urlOf(apiBase, path, query = {}) {
 function whyUnanswered(error) {
   if (axios.isCancel(error)) return 'cancelled';
   if (!isOnline()) return 'offline';
-  if (error.code === 'ETIMEDOUT') return 'timeout';
-  // React Native leaves the platform's own words for the fault where the reply would have been.
-  const words = `${error.message} ${error.request?.response}`;
+  // React Native leaves the platform's own words for the fault where a text reply would have been.
+  // On Android they are the only sign of a timeout.
+  const words = error.config?.responseType === 'text' ? error.request?.responseText : '';
+  if (error.code === 'ETIMEDOUT' || words === 'timeout') return 'timeout';
   return CERTIFICATE_WORDS.test(words) ? 'certificate' : 'no-answer';
 }
 
@@ -84,6 +89,6 @@ async function sendOnce({ lodgeId, apiBase }, request, credentials) {
  */
 export const send = (lodge, request, credentials) =>
   sendOnce(lodge, request, credentials).catch((error) => {
-    if (error.kind !== 'clock-skew') throw error;
+    if (!WORTH_SIGNING_AGAIN.includes(error.kind)) throw error;
     return sendOnce(lodge, request, credentials);
   });

@@ -1,29 +1,52 @@
 import { Agent } from 'node:http';
 import axios, { AxiosError } from 'axios';
 
-const CERTIFICATE_FAULTS = {
-  ios: 'The certificate for this server is invalid.',
-  android: 'java.security.cert.CertPathValidatorException: Trust anchor not found.',
+const PLATFORM_WORDS = {
+  ios: {
+    offline: 'The Internet connection appears to be offline.',
+    certificate: 'The certificate for this server is invalid.',
+    dropped: 'The network connection was lost.',
+    timeout: 'The request timed out.',
+  },
+  android: {
+    offline: 'Unable to resolve host',
+    certificate: 'Trust anchor for certification path not found.',
+    dropped: 'Read error: ssl=0x7b: I/O error during system call, Connection reset by peer',
+    timeout: 'timeout',
+  },
 };
 
 const sendOverHttp = axios.getAdapter('http');
 const httpAgent = new Agent({ keepAlive: false });
 
-/** axios over real HTTP, which fails as a phone's does when it has no signal. */
-export function axiosOf({ network }, hardware) {
-  function needSignal(config) {
-    if (!network.online) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-  }
+/** A failure as React Native's XMLHttpRequest gives it. Only iOS tells a timeout from an error. */
+function failureOf(platform, fault, config) {
+  const request = {
+    response: '',
+    get responseText() {
+      if (config.responseType !== 'text') throw new Error('responseText is only for text.');
+      return PLATFORM_WORDS[platform][fault];
+    },
+  };
+  const code = platform === 'ios' && fault === 'timeout' ? 'ETIMEDOUT' : 'ERR_NETWORK';
+  return new AxiosError('Network Error', code, config, request);
+}
 
+/** axios over real HTTP, which fails as a phone's does. */
+export function axiosOf({ network }, hardware) {
   async function exchange(config) {
-    needSignal(config);
-    if (!network.trustsCertificate) {
-      const xhr = { response: CERTIFICATE_FAULTS[hardware.platform] };
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, xhr);
+    function fail(fault) {
+      throw failureOf(hardware.platform, fault, config);
     }
-    const timeout = network.timeout ?? config.timeout;
-    const reply = await sendOverHttp({ ...config, timeout, httpAgent, proxy: false });
-    needSignal(config);
+    if (!network.online) fail('offline');
+    if (!network.trustsCertificate) fail('certificate');
+
+    const options = { timeout: network.timeout ?? config.timeout, httpAgent, proxy: false };
+    const reply = await sendOverHttp({ ...config, ...options }).catch((error) => {
+      if (axios.isCancel(error)) throw error;
+      fail(error.code === 'ETIMEDOUT' ? 'timeout' : 'dropped');
+    });
+    if (!network.online) fail('offline');
     return reply;
   }
 
