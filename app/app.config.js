@@ -71,7 +71,8 @@ module.exports = () => {
       ['expo-calendar', { calendarPermission: CALENDAR_REASON, remindersPermission: false }],
       ['expo-dev-client', { addGeneratedScheme: false }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
-      'expo-localization',
+      // The words are English, so a phone set to Hebrew or Arabic must not mirror the code boxes.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-notifications', { icon: asset('notification-icon'), color: NAVY }],
       ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
       [

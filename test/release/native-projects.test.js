@@ -76,6 +76,10 @@ describe('the Android project', () => {
     assert.doesNotMatch(rules, /<include domain="(?!sharedpref")/);
   });
 
+  test('is laid out from left to right in every phone language', () => {
+    assert.match(read('android/app/src/main/res/values/strings.xml'), /supportsRTL"[^>]*>false</);
+  });
+
   test('needs Android 8, allows no plain HTTP, and packs one C++ runtime', () => {
     assert.match(read('android/gradle.properties'), /android\.minSdkVersion=26/);
     assert.doesNotMatch(manifest(), /usesCleartextTraffic/);
