@@ -54,6 +54,9 @@ export default {
 
     await phone.type('Guest’s name', LONG_NAME);
     await phone.type('Guest’s dietary needs', 'Coeliac, and no dairy');
+    await phone.press('Back');
+    await shot('guest-not-added');
+    await phone.press('Stay here');
     await phone.press('Add guest');
     await phone.see('0 of 2 places remaining');
     await phone.gone('Not sent yet');

@@ -1,8 +1,8 @@
 import { DAY } from '#protocol/time';
-import { gone, press, see } from '#test/app/support/journeys';
+import { gone, press, see, type } from '#test/app/support/journeys';
 import { server } from '#test/app/support/server';
 import { until } from '#test/app/support/until';
-import { fromNow } from '#test/support/event-fixtures';
+import { fromNow, guestsNamed } from '#test/support/event-fixtures';
 import { invited, RSVP_CALL } from './support/lodge';
 import {
   addGuest,
@@ -92,6 +92,22 @@ test('two phones change one reply: the stale one is told, and shows the other’
   expect(await booked()).toEqual(['declined']);
 });
 
+test('the Secretary answers for him while his screen is open: a toast says why his guest went', async () => {
+  const { phone, event, member, secretary, sync, booked } = await invited();
+  await openEvent(phone, event);
+  await press(phone, 'Attend');
+  await seeSaved(phone);
+  await sync();
+  await secretary.answerFor(event, member, { status: 'attending', guests: guestsNamed('Bo Chan') });
+
+  await type(phone, 'Guest’s name', 'Ann Lee');
+  await press(phone, 'Add guest');
+  await see(phone, 'Not saved');
+  await see(phone, REFUSED);
+  await see(phone, 'Bo Chan');
+  expect(await booked()).toEqual(['attending', 'Bo Chan']);
+});
+
 test('he is warned when an unsent reply nears its deadline, and when it has passed', async () => {
   const { phone, event, lodge, member } = await invited({ rsvpDeadline: fromNow(5 * DAY) });
   const comeBackAfter = async (days) => {
@@ -106,6 +122,8 @@ test('he is warned when an unsent reply nears its deadline, and when it has pass
 
   await comeBackAfter(4);
   await see(phone, /Find signal before then/);
+  await openEvent(phone, event);
+  await see(phone, /^Not sent yet. Replies close .* Find signal before then/);
   await comeBackAfter(2);
   await see(phone, /the lodge has not confirmed yours/);
 });

@@ -97,7 +97,7 @@ test('an event raised above his degree goes, and he is told who is no longer cou
   await sync();
   await see(phone, 'This item is no longer available');
 
-  await press(phone, 'Back to events');
+  await press(phone, 'Go back');
   await see(phone, 'No upcoming events');
   await see(phone, /You and your guest \(Ann Lee\) are no longer counted/);
   await press(phone, 'Dismiss');

@@ -86,6 +86,41 @@ test('guests are checked, corrected and removed, and go when he cancels', async 
   await until(async () => expect(await booked()).toEqual(['declined']));
 });
 
+test.each([
+  ['replies close', { rsvpDeadline: fromNow(-HOUR) }, 'Replies have closed.'],
+  ['the allowance falls', { guestAllowance: 1 }, 'You have no places left.'],
+])(
+  'a guest who is typed but not added is never dropped in silence: %s',
+  async (_, changes, why) => {
+    const { phone, event, secretary, sync, booked } = await invited();
+    await openEvent(phone, event);
+    await press(phone, 'Attend');
+    await addGuest(phone, 'Ann Lee');
+    await seeSaved(phone);
+    await type(phone, 'Guest’s name', 'Bo Chan');
+    await press(phone, 'Back');
+    await see(phone, 'Bo Chan is not booked until you tap Add guest.');
+    await press(phone, 'Stay here');
+
+    await secretary.edit(event, changes);
+    await sync();
+    await see(phone, 'Bo Chan was not added');
+    await see(phone, why);
+    expect(await booked()).toEqual(['attending', 'Ann Lee']);
+  },
+);
+
+test('the card names the dinner’s cost before he attends, and his choice afterwards', async () => {
+  const { phone, event } = await invited({ diningCost: '£32' });
+  await see(phone, 'Dining: £32');
+  await attendFromList(phone, event);
+  await see(phone, 'You are dining: £32');
+  await openEvent(phone, event);
+  await press(phone, 'Meeting only', 'radio');
+  await press(phone, 'Back');
+  await see(phone, 'You are not dining');
+});
+
 test('his dietary needs and his guests are remembered for next time', async () => {
   const { phone, event, secretary, member, sync, line } = await invited({ diningCost: '£32' });
   await openEvent(phone, event);

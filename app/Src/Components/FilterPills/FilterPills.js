@@ -4,7 +4,7 @@ import Touchable from '../Touchable/Touchable';
 import useStyles from './FilterPillsStyles';
 
 // At double size the pills would fill a small screen, and hide the list that they filter.
-const GROWTH = 1.5;
+const GROWTH = 1.4;
 
 export default function FilterPills({ label, options, value, onChange }) {
   const styles = useStyles();

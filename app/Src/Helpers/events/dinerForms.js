@@ -1,12 +1,6 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { dietaryNeedsFault, guestNameFault } from '#protocol/guests';
-
-const judgedBy = (faultOf) =>
-  string().test((text = '', { createError }) => {
-    const fault = faultOf(text);
-    // A function, or yup would read "${...}" in a guest's name as its own template.
-    return !fault || createError({ message: () => fault });
-  });
+import { judgedBy } from '../judgedBy';
 
 export const dietaryForm = object({ dietaryNeeds: judgedBy(dietaryNeedsFault) });
 

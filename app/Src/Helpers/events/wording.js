@@ -1,7 +1,7 @@
 import { EVENT_TYPES } from '#protocol/events';
 import { allowanceInWords, deadlinePassed } from '#protocol/rsvp';
 import { counted } from '../counted';
-import { closesSoon, takesReplies } from './phases';
+import { closesSoon, hasEnded, takesReplies } from './phases';
 
 export const NOT_SENT = 'Not sent yet';
 export const SAVED = 'Saved. The lodge has your reply';
@@ -20,13 +20,22 @@ export const withGuests = ({ guests }) =>
 export function standingOf(event, reply, now) {
   if (event.cancelled) return { text: 'Cancelled', tone: 'error', icon: 'close-circle' };
   if (reply.status === 'attending') {
-    return { text: `Attending${withGuests(reply)}`, tone: 'success', icon: 'checkmark-circle' };
+    const text = (hasEnded(event, now) ? 'Booked' : 'Attending') + withGuests(reply);
+    return { text, tone: 'success', icon: 'checkmark-circle' };
   }
   if (reply.status === 'declined')
     return { text: 'Apologies', tone: 'neutral', icon: 'remove-circle' };
   return takesReplies(event, now)
     ? { text: 'Reply needed', tone: 'primary', icon: 'mail-unread' }
     : { text: 'No reply', tone: 'neutral', icon: 'ellipse-outline' };
+}
+
+/** Attend books his dinner too, so the card names its cost beforehand and his choice afterwards. */
+export function diningInWords({ hasMeal, diningCost }, { status, dining }) {
+  if (!hasMeal || status === 'declined') return null;
+  if (status === 'none') return diningCost ? `Dining: ${diningCost}` : 'Meal served';
+  if (!dining) return 'You are not dining';
+  return diningCost ? `You are dining: ${diningCost}` : 'You are dining';
 }
 
 export const deadlineInWords = (event, now, times) =>

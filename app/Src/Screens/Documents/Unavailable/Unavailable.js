@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Message, Page } from '../../../Components';
 
-export default function Unavailable() {
+export default function Unavailable({ children }) {
   const { goBack } = useNavigation();
   return (
     <Page onBack={goBack}>
+      {children}
       <Message
         icon="eye-off-outline"
         tone="neutral"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, ConfirmDialog, notify } from '../../../Components';
+import { Button, ConfirmDialog } from '../../../Components';
 import { guestsInWords } from '../../../Helpers/events/wording';
 import { replyActions } from '../../../Hooks/events/replyActions';
 import useStyles from './EventDetailStyles';
@@ -17,21 +17,28 @@ export default function Answers({ event, reply, closed }) {
   const [asking, setAsking] = useState(false);
   const isComing = reply.status === 'attending';
 
-  async function confirm() {
+  function confirm() {
     setAsking(false);
-    if (await decline()) notify({ title: 'You are no longer attending' });
+    decline();
   }
 
   return (
     <View style={useStyles().answers}>
       {(closed || !isComing) && (
-        <Button title="Attend" icon="checkmark" disabled={closed} onPress={attend} />
+        <Button
+          compact={closed}
+          title="Attend"
+          icon="checkmark"
+          disabled={closed}
+          onPress={attend}
+        />
       )}
       {!closed && reply.status === 'none' && (
         <Button title="Send apologies" kind="outline" onPress={decline} />
       )}
       {(closed || isComing) && (
         <Button
+          compact
           title="Cancel attendance"
           kind="dangerSoft"
           disabled={closed}

@@ -1,6 +1,6 @@
-import { Message, Page } from '../../../Components';
-import { takesReplies } from '../../../Helpers/events/phases';
+import { Banner, Page } from '../../../Components';
 import { useEvent } from '../../../Hooks/events/useEvent';
+import useRefusalToast from '../../../Hooks/events/useRefusalToast';
 import { useReply } from '../../../Hooks/events/useReply';
 import { useReplyAlerts } from '../../../Hooks/events/useReplyAlerts';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
@@ -8,46 +8,35 @@ import { useLodge } from '../../../Hooks/useLodges';
 import { useSync } from '../../../Hooks/useSync';
 import { useTimeFormat } from '../../../Hooks/useTimeFormat';
 import { LookProvider } from '../../../Theme';
+import Unavailable from '../../Documents/Unavailable/Unavailable';
 import Alerts from '../Parts/Alerts/Alerts';
-import Guests from '../Parts/Guests/Guests';
-import Meal from '../Parts/Meal/Meal';
-import Answers from './Answers';
 import EventLinks from './EventLinks';
 import EventNews from './EventNews';
 import Invitation from './Invitation';
+import MyReply from './MyReply';
 import Particulars from './Particulars';
-import ReplyStatus from './ReplyStatus';
 
-function Gone({ onBack }) {
-  return (
-    <Message
-      icon="calendar-outline"
-      title="This item is no longer available"
-      action={{ title: 'Back to events', onPress: onBack }}
-    />
-  );
-}
-
-function Details({ lodge, event, summons, now, openMap }) {
+function Details({ lodge, event, summons, now, openMap, alerts }) {
   const times = useTimeFormat(lodge.timeZone);
   const mine = useReply(event);
-  const closed = !takesReplies(event, now);
-  const isComing = mine.reply.status === 'attending' && !event.cancelled;
-  const answers = !event.cancelled && <Answers event={event} reply={mine.reply} closed={closed} />;
+  const unsent = alerts.find(({ onDismiss }) => !onDismiss);
+  useRefusalToast(event);
 
   return (
     <>
+      <Alerts alerts={alerts.filter((alert) => alert !== unsent)} />
+      {event.cancelled && (
+        <Banner tone="error" title="This event is cancelled" message={event.cancelReason} />
+      )}
       <Invitation event={event} times={times} onOpenMap={openMap} />
-      <EventNews event={event} mine={mine} now={now} times={times} />
-      <ReplyStatus event={event} mine={mine} now={now} />
-      {!isComing && answers}
-      {isComing && event.hasMeal && <Meal event={event} reply={mine.reply} closed={closed} />}
-      {isComing && (event.guestAllowance > 0 || mine.reply.guests.length > 0) && (
-        <Guests event={event} mine={mine} closed={closed} />
+      {!event.cancelled && (
+        <>
+          <EventNews event={event} mine={mine} now={now} times={times} />
+          <MyReply event={event} mine={mine} now={now} warning={unsent?.message} />
+        </>
       )}
       <Particulars event={event} times={times} />
       <EventLinks event={event} summons={summons} now={now} />
-      {isComing && answers}
     </>
   );
 }
@@ -59,15 +48,17 @@ export default function EventDetail({ navigation, route: { params } }) {
   const alerts = useReplyAlerts(lodge, now).filter(({ eventId }) => eventId === params.eventId);
   const { refresh, refreshing } = useSync(lodge.lodgeId);
 
+  if (!event) {
+    return (
+      <Unavailable>
+        <Alerts alerts={alerts} />
+      </Unavailable>
+    );
+  }
   return (
     <LookProvider primaryColor={lodge.primaryColor} accentColor={lodge.accentColor}>
       <Page title="Event" onBack={navigation.goBack} onRefresh={refresh} refreshing={refreshing}>
-        <Alerts alerts={alerts} />
-        {event ? (
-          <Details key={event.id} lodge={lodge} event={event} now={now} {...more} />
-        ) : (
-          <Gone onBack={navigation.goBack} />
-        )}
+        <Details key={event.id} lodge={lodge} event={event} now={now} alerts={alerts} {...more} />
       </Page>
     </LookProvider>
   );

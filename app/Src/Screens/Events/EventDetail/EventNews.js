@@ -17,9 +17,6 @@ const questionAbout = (event) => ({
 /** What the lodge, or the passing of time, has done to the event. */
 export default function EventNews({ event, mine, now, times }) {
   const open = useLodgeScreens(event.lodgeId);
-  if (event.cancelled) {
-    return <Banner tone="error" title="This event is cancelled" message={event.cancelReason} />;
-  }
   if (hasEnded(event, now)) {
     return <Banner quiet tone="neutral" title="RSVP closed" message="This event has ended." />;
   }

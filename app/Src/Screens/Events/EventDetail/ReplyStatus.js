@@ -4,15 +4,16 @@ import { NOT_SENT, SAVED, withGuests } from '../../../Helpers/events/wording';
 import { useOnline } from '../../../Hooks/useOnline';
 
 /** His answer, and whether the lodge has it. */
-export default function ReplyStatus({ event, mine: { reply, saved, pendingSync }, now }) {
+export default function ReplyStatus({ event, mine: { reply, saved, pendingSync }, now, warning }) {
   const online = useOnline();
-  if (event.cancelled || reply.status === 'none') return null;
+  if (reply.status === 'none') return null;
   const isComing = reply.status === 'attending';
   const coming = hasEnded(event, now) ? 'You said you would attend' : 'You are attending';
   const title = isComing ? coming + withGuests(reply) : 'You have given your apologies';
 
   if (pendingSync) {
-    const message = `${NOT_SENT}. ${online ? 'Trying the lodge…' : 'Open the app again where you have signal.'}`;
+    const outlook = online ? 'Trying the lodge…' : 'Open the app again where you have signal.';
+    const message = `${NOT_SENT}. ${warning ?? outlook}`;
     return <Banner tone="warning" icon="cloud-upload-outline" title={title} message={message} />;
   }
   return (

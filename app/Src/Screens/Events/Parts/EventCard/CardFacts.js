@@ -1,11 +1,18 @@
 import { Fact } from '../../../../Components';
-import { closesSoon, hasEnded, isUnderWay } from '../../../../Helpers/events/phases';
-import { deadlineInWords, NOT_SENT, SAVED } from '../../../../Helpers/events/wording';
+import { closesSoon, hasEnded, isUnderWay, takesReplies } from '../../../../Helpers/events/phases';
+import {
+  deadlineInWords,
+  diningInWords,
+  NOT_SENT,
+  SAVED,
+} from '../../../../Helpers/events/wording';
 
 function ReplyFacts({ event, mine: { reply, pendingSync }, now, times }) {
   const hasReplied = reply.status !== 'none';
+  const dining = (hasReplied || takesReplies(event, now)) && diningInWords(event, reply);
   return (
     <>
+      {dining && <Fact icon="restaurant-outline">{dining}</Fact>}
       <Fact
         icon="hourglass-outline"
         tone={!hasReplied && closesSoon(event, now) ? 'warning' : undefined}

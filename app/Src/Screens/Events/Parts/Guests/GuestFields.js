@@ -3,7 +3,7 @@ import { TextField } from '../../../../Components';
 import { DietaryField, DiningChoice } from '../Meal/MealFields';
 
 /** The meal is asked about only once there is a name, which keeps the empty form short. */
-export default function GuestFields({ nameLabel, hasMeal }) {
+export default function GuestFields({ nameLabel, nameHint, hasMeal }) {
   const { values, setFieldValue, submitForm } = useFormikContext();
   const asksMeal = hasMeal && values.name !== '';
   return (
@@ -11,6 +11,7 @@ export default function GuestFields({ nameLabel, hasMeal }) {
       <TextField
         name="name"
         label={nameLabel}
+        hint={nameHint}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

@@ -45,7 +45,7 @@ export default function Guests({ event, mine: { reply, saved }, closed }) {
       <NewGuest
         event={event}
         guests={guests}
-        disabled={closed || remaining === 0}
+        obstacle={closed ? 'Replies have closed.' : remaining === 0 && 'You have no places left.'}
         onAdd={addGuest}
       />
       {editing && (
