@@ -9,6 +9,10 @@ const toContents = (outline, level = 1) =>
     ...toContents(children, level + 1),
   ]);
 
+// A bookmark that leads to no page gets -1 on Android and a vast number on iOS.
+const contentsOf = (outline, pageCount) =>
+  toContents(outline).filter(({ page }) => page >= 1 && page <= pageCount);
+
 /** Opens at `page`. After that, `ref.current.turnTo(page)` moves it and `onPage` follows it. */
 export default function PdfView({ ref, uri, page, onOpen, onPage, onFailure, style }) {
   const pdf = useRef(null);
@@ -32,7 +36,7 @@ export default function PdfView({ ref, uri, page, onOpen, onPage, onFailure, sty
       maxScale={5}
       trustAllCerts={false}
       onLoadComplete={(pageCount, path, size, outline) =>
-        onOpen({ pageCount, contents: toContents(outline) })
+        onOpen({ pageCount, contents: contentsOf(outline, pageCount) })
       }
       onPageChanged={(number) => onPage(number)}
       onTextSelectionChange={dropSelection}
