@@ -27,6 +27,18 @@ test.each([
   }
 });
 
+test('hours stay right where an iPhone’s own 12-hour setting overrules the formatter', () => {
+  const { DateTimeFormat } = Intl;
+  const overruled = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, asked) => new DateTimeFormat(locale, { ...asked, hour12: true }));
+  const inAccra = timeWording({ phoneZone: 'Africa/Accra' });
+  const times = ['00:15', '06:30', '12:15', '18:30'];
+  const shown = times.map((time) => inAccra.time(`2027-03-24T${time}Z`));
+  overruled.mockRestore();
+  expect(shown).toEqual(times);
+});
+
 test('the phone’s own time follows both zones’ clock changes', () => {
   const halfPastSix = ['03-10T18:30', '03-24T18:30', '03-31T17:30', '11-03T18:30', '11-10T18:30'];
   expect(halfPastSix.map((at) => inNewYork.onPhone(`2027-${at}Z`).slice(0, 5))).toEqual([

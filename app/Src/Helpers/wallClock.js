@@ -20,16 +20,22 @@ function formatterFor(timeZone) {
   return formatters.get(timeZone);
 }
 
+// An iPhone's own choice of a 12-hour clock can overrule `hour12`.
+function hourOfDay(hour, text) {
+  if (/pm/i.test(text)) return (hour % 12) + 12;
+  return hour % (/am/i.test(text) ? 12 : 24);
+}
+
 /** What the calendar and the clock on a wall in `zone` show at that moment. */
 export function wallClock(at, zone) {
-  const digits = formatterFor(zone).format(new Date(at)).match(/\d+/g);
-  const [month, day, year, hour, minute] = digits.map(Number);
+  const text = formatterFor(zone).format(new Date(at));
+  const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
   const midnight = new Date(Date.UTC(year, month - 1, day));
   return {
     year,
     month,
     day,
-    hour: hour % 24,
+    hour: hourOfDay(hour, text),
     minute,
     weekday: midnight.getUTCDay(),
     dayNumber: midnight.getTime() / DAY,
