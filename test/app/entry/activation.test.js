@@ -67,6 +67,18 @@ test('case and stray spaces do not matter, and “Not mine” clears the field',
   expect(await phone.screen.findByLabelText('Lodge number')).toHaveDisplayValue('');
 });
 
+test('Back from the lodge that he found leads to the number, and from there to Welcome', async () => {
+  const lodge = await server.addLodge();
+  const phone = await atActivation();
+  await findLodge(phone, lodge.lodgeNumber);
+  await see(phone, lodge.name);
+
+  await press(phone, 'Back');
+  await see(phone, 'Add your lodge');
+  await press(phone, 'Back');
+  await see(phone, 'Cabletow');
+});
+
 test('a pasted invitation gives up its number, and an empty clipboard changes nothing', async () => {
   const phone = await atActivation();
   phone.state('expo-clipboard').text = `Brother, open ${activationLink('ELM77')}.\n`;

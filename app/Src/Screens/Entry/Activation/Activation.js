@@ -9,6 +9,7 @@ import NumberForm from './NumberForm';
 export default function Activation({ navigation, route: { params } }) {
   const { found, accept, reject, lookUpLinked, ...search } = useActivation();
   const { choose } = useLodgeChoices();
+  const typed = !params?.number;
 
   useEffect(() => {
     if (params?.number) lookUpLinked(params.number);
@@ -22,7 +23,7 @@ export default function Activation({ navigation, route: { params } }) {
   return (
     <LookProvider primaryColor={found?.primaryColor} accentColor={found?.accentColor}>
       {found ? (
-        <StepPage title="Is this your lodge?" onBack={navigation.goBack}>
+        <StepPage title="Is this your lodge?" onBack={typed ? reject : navigation.goBack}>
           <FoundLodge lodge={found} onAccept={leavingTo(accept)} onReject={reject} />
         </StepPage>
       ) : (
@@ -32,7 +33,7 @@ export default function Activation({ navigation, route: { params } }) {
           lead="Its number is on the slip or in the e-mail from your Secretary."
           onBack={navigation.goBack}
         >
-          <NumberForm {...search} autoFocus={!params?.number} onOpenLodge={leavingTo(choose)} />
+          <NumberForm {...search} autoFocus={typed} onOpenLodge={leavingTo(choose)} />
         </StepPage>
       )}
     </LookProvider>

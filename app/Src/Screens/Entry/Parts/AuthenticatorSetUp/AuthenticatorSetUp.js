@@ -27,7 +27,7 @@ export default function AuthenticatorSetUp({ authenticator: { uri, key } }) {
         <Banner
           tone="warning"
           title="You need the app first"
-          message="Install a free one, such as Google Authenticator or Microsoft Authenticator, then come back. This page will wait for you."
+          message="Install a free one, such as Google Authenticator or Microsoft Authenticator, then come back."
         />
       )}
       {byHand ? (

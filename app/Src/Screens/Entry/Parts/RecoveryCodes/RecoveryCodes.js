@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { Button, Card, Text } from '../../../../Components';
 import useOtherApps from '../../../../Hooks/entry/useOtherApps';
+import { useLargeText } from '../../../../Theme';
 import useStyles from './RecoveryCodesStyles';
 
 export default function RecoveryCodes({ codes, lodgeName, onDone }) {
   const styles = useStyles();
+  const largeText = useLargeText();
   const { copy } = useOtherApps();
   const note = [`Cabletow recovery codes for ${lodgeName}`, ...codes].join('\n');
 
@@ -15,7 +17,7 @@ export default function RecoveryCodes({ codes, lodgeName, onDone }) {
         home: they are shown only now.
       </Text>
       <Card>
-        <View role="list" style={styles.codes}>
+        <View role="list" style={largeText ? styles.apart : styles.close}>
           {codes.map((code) => (
             <View key={code} role="listitem" style={styles.code}>
               <Text bold selectable align="center">
