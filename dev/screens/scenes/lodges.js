@@ -56,7 +56,7 @@ export default {
     await phone.see('Cannot reach the lodge');
     await shot('home-unreachable');
     await phone.setLook(LOOKS.large);
-    await phone.press(/^Not updated/);
+    await phone.press(/^Update failed/);
     await phone.see('This Wi-Fi may need you to log in first.');
     await shot('home-unreachable-explained', { looks: ['large'] });
     await phone.gone(/^Cannot reach/);

@@ -84,6 +84,9 @@ export default {
     await phone.press('Change password');
     await phone.see('Your password may have changed');
     await shot('password-unconfirmed');
+    await phone.press('Back');
+    await shot('password-unconfirmed-leaving');
+    await phone.press('Stay here');
 
     const release = await phone.hold('/auth/password');
     await phone.press('Retry');

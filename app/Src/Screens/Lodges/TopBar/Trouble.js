@@ -12,6 +12,7 @@ export default function Trouble({ icon, title, message, lastUpdated }) {
     return (
       <Touchable
         label={`${title}. ${message}`}
+        aria-live="polite"
         onPress={explain}
         style={[styles.trouble, styles.brief]}
       >
