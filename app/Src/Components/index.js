@@ -13,6 +13,7 @@ export { default as Divider } from './Divider/Divider';
 export { default as Fact } from './Fact/Fact';
 export { default as FactTile } from './FactTile/FactTile';
 export { default as FilterPills } from './FilterPills/FilterPills';
+export { default as FirstFew } from './FirstFew/FirstFew';
 export { default as Icon } from './Icon/Icon';
 export { default as IconButton } from './IconButton/IconButton';
 export { default as IconDisc } from './IconDisc/IconDisc';

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
@@ -28,13 +28,26 @@ function useSlide() {
   );
 }
 
-export default function Sheet({ visible, title, onClose, children }) {
+/** Rows that may be many go in `data`, with `renderItem`, and are drawn as they come near. */
+export default function Sheet({ visible, title, onClose, data, renderItem, children }) {
   const { space } = useLook();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const slide = useSlide();
   const { height, fontScale } = useWindowDimensions();
   if (!visible) return null;
+
+  const lead = (
+    <View style={[styles.lead, data && styles.aboveRows]}>
+      <View style={styles.head}>
+        <Text heading variant="subtitle" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton filled icon="close" label="Close" onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
   return (
     <Overlay label={title} onClose={onClose}>
       <BottomSheet
@@ -52,17 +65,13 @@ export default function Sheet({ visible, title, onClose, children }) {
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: bottom + space.gutter }]}>
-            <View style={styles.head}>
-              <Text heading variant="subtitle" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton filled icon="close" label="Close" onPress={onClose} />
-            </View>
-            {children}
-          </View>
-        </BottomSheetScrollView>
+        <BottomSheetFlatList
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
+          ListHeaderComponent={lead}
+          data={data}
+          renderItem={renderItem}
+        />
       </BottomSheet>
     </Overlay>
   );

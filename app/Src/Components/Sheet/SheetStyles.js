@@ -14,7 +14,9 @@ export default makeStyles(({ colors, space, radius }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.outline,
   },
-  content: { gap: space.md, paddingHorizontal: space.gutter },
+  content: { paddingHorizontal: space.gutter },
+  lead: { gap: space.md },
+  aboveRows: { paddingBottom: space.md },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flex: 1 },
 }));

@@ -8,23 +8,15 @@ import useStyles from './PageBarStyles';
 // The bar never scrolls away, so it leaves the room for large text to the page.
 const GROWTH = 1.3;
 
-function Contents({ contents, onChoose }) {
+function ContentsEntry({ entry: { title, level, page }, onChoose }) {
   const styles = useStyles();
   return (
-    <View>
-      {contents.map(({ title, level, page }, index) => (
-        <Touchable
-          key={index}
-          onPress={() => onChoose(page)}
-          style={[styles.entry, level > 2 && styles.subEntry]}
-        >
-          <Text bold={level <= 2} style={styles.entryTitle}>
-            {title || `Page ${page}`}
-          </Text>
-          {title ? <Text tone="secondary">{page}</Text> : null}
-        </Touchable>
-      ))}
-    </View>
+    <Touchable onPress={() => onChoose(page)} style={[styles.entry, level > 2 && styles.subEntry]}>
+      <Text bold={level <= 2} style={styles.entryTitle}>
+        {title || `Page ${page}`}
+      </Text>
+      {title ? <Text tone="secondary">{page}</Text> : null}
+    </Touchable>
   );
 }
 
@@ -73,9 +65,13 @@ export default function PageBar({ page, pageCount, contents, onTurn }) {
         )}
         {turner('chevron-forward', 'Next page', page + 1)}
       </View>
-      <Sheet visible={listing} title="Contents" onClose={() => setListing(false)}>
-        <Contents contents={entries} onChoose={turnTo} />
-      </Sheet>
+      <Sheet
+        visible={listing}
+        title="Contents"
+        data={entries}
+        renderItem={({ item }) => <ContentsEntry entry={item} onChoose={turnTo} />}
+        onClose={() => setListing(false)}
+      />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   DiscardGuard,
+  FirstFew,
   Page,
   Section,
   Segmented,
@@ -48,9 +49,9 @@ export default function Feedback({ navigation, route }) {
     <Page title="Feedback" onBack={navigation.goBack} onRefresh={onRefresh} refreshing={refreshing}>
       <FeedbackForm filledIn={route.params} />
       <Section title="My messages">
-        {history.map((feedback) => (
-          <FeedbackCard key={feedback.id} feedback={feedback} />
-        ))}
+        <FirstFew of={history}>
+          {(shown) => shown.map((each) => <FeedbackCard key={each.id} feedback={each} />)}
+        </FirstFew>
         {history.length === 0 && (
           <Text tone="secondary">What you send will appear here, with the lodge’s reply.</Text>
         )}

@@ -12,6 +12,9 @@ const EMPTY = {
   message: 'Books that your lodge publishes for your degree will appear here.',
 };
 
+// On Hermes, localeCompare sets up one of these for every comparison.
+const alphabet = new Intl.Collator();
+
 function BookRow({ book }) {
   const navigation = useNavigation();
   return (
@@ -29,6 +32,9 @@ const renderBook = ({ item }) => <BookRow book={item} />;
 
 export default function Library() {
   const { items, listState } = useLodgeList('books');
-  const books = useMemo(() => [...items].sort((a, b) => a.title.localeCompare(b.title)), [items]);
+  const books = useMemo(
+    () => [...items].sort((a, b) => alphabet.compare(a.title, b.title)),
+    [items],
+  );
   return <List inTabs {...listState} data={books} renderItem={renderBook} empty={EMPTY} />;
 }
