@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { selectCurrentLodge } from '../Store/selectors';
 
-export const useCurrentLodge = () => useSelector(selectCurrentLodge);
+export const useCurrentLodge = () => useSelector(selectCurrentLodge, shallowEqual);

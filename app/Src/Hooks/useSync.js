@@ -2,11 +2,9 @@ import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { syncLodge } from '../Services/sync';
 
-/** `refreshing` follows only the member's own pull, while `syncing` follows every sync. */
+/** `refreshing` follows only the member's own pull. */
 export function useSync(lodgeId) {
   const [refreshing, setRefreshing] = useState(false);
-  const lastSyncAt = useSelector((state) => state.lodges.byId[lodgeId]?.lastSyncAt ?? null);
-  const syncing = useSelector((state) => state.sessions.open[lodgeId]?.syncing ?? false);
   const failure = useSelector((state) => state.sessions.open[lodgeId]?.failure ?? null);
 
   const refresh = useCallback(() => {
@@ -14,5 +12,5 @@ export function useSync(lodgeId) {
     return syncLodge(lodgeId).finally(() => setRefreshing(false));
   }, [lodgeId]);
 
-  return { refresh, refreshing, syncing, lastSyncAt, failure };
+  return { refresh, refreshing, failure };
 }

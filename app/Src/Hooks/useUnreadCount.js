@@ -1,7 +1,6 @@
+import { useSelector } from 'react-redux';
 import { unreadCountOf } from '../Helpers/unreadCount';
-import { useLodge } from './useLodges';
 
 export default function useUnreadCount(lodgeId) {
-  const lodge = useLodge(lodgeId);
-  return lodge ? unreadCountOf(lodge) : 0;
+  return useSelector(({ lodges }) => unreadCountOf(lodges.byId[lodgeId] ?? {}));
 }

@@ -1,8 +1,10 @@
+import { useSelector } from 'react-redux';
 import { unreadCountOf } from '../Helpers/unreadCount';
-import { useLodges } from './useLodges';
 
 export default function useUnreadElsewhere(lodgeId) {
-  return useLodges()
-    .filter((lodge) => lodge.lodgeId !== lodgeId)
-    .reduce((total, lodge) => total + unreadCountOf(lodge), 0);
+  return useSelector(({ lodges }) =>
+    Object.values(lodges.byId)
+      .filter((lodge) => lodge.lodgeId !== lodgeId)
+      .reduce((total, lodge) => total + unreadCountOf(lodge), 0),
+  );
 }

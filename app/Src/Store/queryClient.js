@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// By default screens hear of a change on a timer, after all the work that the change sets off.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Holds what is unsealed, in memory only, from a lodge's unlock until it is locked. */
 export const queryClient = new QueryClient({

@@ -7,12 +7,22 @@ const withAccess = weakMapMemoize((membership, isOpen) => {
   return { ...membership, access: isOpen ? 'open' : 'locked' };
 });
 
+const withoutTallies = weakMapMemoize(
+  ({ lastSyncAt, unsentCount, unreadCount, newRoutes, routeCursor, notifiedIds, ...rest }) => rest,
+);
+
 export function selectLodge({ lodges, sessions }, lodgeId) {
   const membership = lodges.byId[lodgeId];
   return membership ? withAccess(membership, lodgeId in sessions.open) : null;
 }
 
-export const selectCurrentLodge = (state) => selectLodge(state, state.lodges.currentId);
+/** Leaves out the tallies that each sync and reply changes, which would redraw every screen. */
+export function selectSteadyLodge(state, lodgeId) {
+  const lodge = selectLodge(state, lodgeId);
+  return lodge && withoutTallies(lodge);
+}
+
+export const selectCurrentLodge = (state) => selectSteadyLodge(state, state.lodges.currentId);
 
 export const selectLodges = createSelector(
   [(state) => state.lodges.byId, (state) => state.sessions.open],

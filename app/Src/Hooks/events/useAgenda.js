@@ -7,11 +7,11 @@ import useAction from '../useAction';
 import { useCurrentLodge } from '../useCurrentLodge';
 import { useLodges } from '../useLodges';
 import { useRecordOfLodges } from '../useRecord';
-import { useLodgeNow } from './useLodgeNow';
-import { useReplies } from './useReplies';
+import useLodgeNow from './useLodgeNow';
+import useReplies from './useReplies';
 
 /** The coming events of every open lodge, as one list. */
-export function useAgenda() {
+export default function useAgenda() {
   const all = useLodges();
   const lodges = all.filter(({ access }) => access === 'open');
   const lodgeIds = lodges.map(({ lodgeId }) => lodgeId);

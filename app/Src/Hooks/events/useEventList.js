@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { EVENT_FILTERS } from '../../Helpers/events/agenda';
 import { past, upcoming } from '../../Helpers/events/phases';
 import { useRecord } from '../useRecord';
-import { useLodgeNow } from './useLodgeNow';
-import { useReplies } from './useReplies';
+import useLodgeNow from './useLodgeNow';
+import useReplies from './useReplies';
 
 const NO_EVENTS = [];
 
@@ -16,10 +16,21 @@ function useEventsThatAre(choose, lodge) {
 
 export const usePastEvents = (lodge) => useEventsThatAre(past, lodge);
 
+export function useUnansweredCount(lodgeId, now) {
+  const events = useRecord(lodgeId, 'events') ?? NO_EVENTS;
+  const replies = useReplies([lodgeId]);
+  return useMemo(
+    () =>
+      upcoming(events, now).filter((event) => EVENT_FILTERS.unanswered(event, replies, now)).length,
+    [events, replies, now],
+  );
+}
+
 export function useUpcomingEvents(lodge) {
   const { events, now, loaded, hasOthers } = useEventsThatAre(upcoming, lodge);
-  const replies = useReplies([lodge.lodgeId]);
   const [{ filter, keptIds }, setChoice] = useState({ filter: 'all', keptIds: new Set() });
+  // Only a filter needs them, and otherwise a reply need not redraw the list.
+  const replies = useReplies(filter === 'all' ? [] : [lodge.lodgeId]);
 
   // A card that he answers stays put, or the next card's button would slide under his thumb.
   const shown = useMemo(
@@ -31,17 +42,11 @@ export function useUpcomingEvents(lodge) {
     setChoice({ filter, keptIds: new Set(shown.map(({ id }) => id)) });
   }
 
-  const unansweredCount = useMemo(
-    () => events.filter((event) => EVENT_FILTERS.unanswered(event, replies, now)).length,
-    [events, replies, now],
-  );
-
   return {
     events: filter === 'all' ? events : shown,
     now,
     loaded,
     hasPast: hasOthers,
-    unansweredCount,
     filter,
     setFilter: (chosen) => setChoice({ filter: chosen, keptIds: new Set() }),
   };

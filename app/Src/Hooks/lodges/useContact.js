@@ -1,4 +1,5 @@
-import { useLodgeNow } from '../events/useLodgeNow';
+import { useSelector } from 'react-redux';
+import useLodgeNow from '../events/useLodgeNow';
 import { useOnline } from '../useOnline';
 import { useSync } from '../useSync';
 import { useTimeFormat } from '../useTimeFormat';
@@ -16,13 +17,17 @@ function troubleWith(lodge, online, failure) {
   if (lodge.suspended) return SUSPENDED;
   if (!online) return OFFLINE;
   if (!failure || failure.reason === 'offline') return null;
-  return { icon: 'alert-circle-outline', title: 'Not updated', message: failure.message };
+  return { icon: 'alert-circle-outline', title: 'Update failed', message: failure.message };
 }
 
 /** When the phone last heard from the lodge, and what stands in the way now. */
 export default function useContact(lodge) {
   const online = useOnline();
-  const { lastSyncAt, syncing, failure } = useSync(lodge.lodgeId);
+  const lastSyncAt = useSelector(({ lodges }) => lodges.byId[lodge.lodgeId]?.lastSyncAt ?? null);
+  const syncing = useSelector(
+    ({ sessions }) => !lastSyncAt && sessions.open[lodge.lodgeId]?.syncing,
+  );
+  const { failure } = useSync(lodge.lodgeId);
   const times = useTimeFormat();
   const now = Math.max(useLodgeNow(lodge, NO_EVENTS), lastSyncAt);
 

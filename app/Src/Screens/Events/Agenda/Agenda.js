@@ -1,15 +1,10 @@
 import { Banner, Page } from '../../../Components';
 import { underMonthHeadings } from '../../../Helpers/events/agenda';
-import { useAgenda } from '../../../Hooks/events/useAgenda';
-import { useReplyAlerts } from '../../../Hooks/events/useReplyAlerts';
-import Alerts from '../Parts/Alerts/Alerts';
+import useAgenda from '../../../Hooks/events/useAgenda';
+import LodgeAlerts from '../Parts/Alerts/LodgeAlerts';
 import EventCards from '../Parts/EventCards/EventCards';
 
 const WHEN_EMPTY = { icon: 'calendar-outline', title: 'No upcoming events' };
-
-function LodgeAlerts({ lodge, now }) {
-  return <Alerts alerts={useReplyAlerts(lodge, now)} />;
-}
 
 function LeftOut({ lodge, onOpen }) {
   const isLocked = lodge.access === 'locked';

@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
-import { Button, FilterPills } from '../../../Components';
+import { Button } from '../../../Components';
 import { underMonthHeadings } from '../../../Helpers/events/agenda';
 import { useUpcomingEvents } from '../../../Hooks/events/useEventList';
 import { useOnwardScreen } from '../../../Hooks/events/useLodgeScreens';
-import { useReplyAlerts } from '../../../Hooks/events/useReplyAlerts';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
-import { useLodges } from '../../../Hooks/useLodges';
+import { useHasSeveralLodges } from '../../../Hooks/useLodges';
 import { useSync } from '../../../Hooks/useSync';
-import Alerts from '../Parts/Alerts/Alerts';
+import { useLargeText } from '../../../Theme';
+import LodgeAlerts from '../Parts/Alerts/LodgeAlerts';
 import EventCards from '../Parts/EventCards/EventCards';
+import EventFilters from './EventFilters';
 
 const WHEN_EMPTY = {
   all: {
@@ -31,12 +32,11 @@ const WHEN_EMPTY = {
 export default function EventList({ navigation }) {
   const lodge = useCurrentLodge();
   const { lodgeId, timeZone } = lodge;
-  const { events, now, loaded, hasPast, filter, setFilter, unansweredCount } =
-    useUpcomingEvents(lodge);
+  const { events, now, loaded, hasPast, filter, setFilter } = useUpcomingEvents(lodge);
   const { refresh, refreshing, failure } = useSync(lodgeId);
-  const alerts = useReplyAlerts(lodge, now);
   const rows = useMemo(() => underMonthHeadings(events, () => timeZone), [events, timeZone]);
-  const hasSeveral = useLodges().filter(({ access }) => access !== 'revoked').length > 1;
+  const hasSeveral = useHasSeveralLodges();
+  const largeText = useLargeText();
   useOnwardScreen(lodgeId);
 
   const linkTo = (screen, title, icon) => (
@@ -51,12 +51,7 @@ export default function EventList({ navigation }) {
   const agendaLink = hasSeveral && linkTo('Agenda', 'All my lodges', 'albums-outline');
   const pastLink = hasPast && linkTo('PastEvents', 'Past events', 'time-outline');
   // One link fits beside the first month's heading. The other goes at the foot.
-  const topLink = rows.length > 0 && (agendaLink || pastLink);
-  const filters = [
-    { value: 'all', label: 'All' },
-    { value: 'unanswered', label: 'Needs my reply', count: unansweredCount },
-    { value: 'attending', label: 'Attending' },
-  ];
+  const topLink = rows.length > 0 && (agendaLink || (!largeText && pastLink));
 
   return (
     <EventCards
@@ -66,9 +61,9 @@ export default function EventList({ navigation }) {
       lodgeOf={() => lodge}
       header={
         <>
-          <Alerts alerts={alerts} />
+          <LodgeAlerts lodge={lodge} now={now} />
           {(events.length > 0 || filter !== 'all') && (
-            <FilterPills label="Show" options={filters} value={filter} onChange={setFilter} />
+            <EventFilters lodgeId={lodgeId} now={now} value={filter} onChange={setFilter} />
           )}
         </>
       }

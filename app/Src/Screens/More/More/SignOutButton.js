@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { Banner, Button, ConfirmDialog } from '../../../Components';
 import { counted } from '../../../Helpers/counted';
 import useSignOut from '../../../Hooks/more/useSignOut';
+import { useLodges } from '../../../Hooks/useLodges';
 import Setback from '../../Entry/Parts/Setback/Setback';
 
 export default function SignOutButton({ lodge }) {
   const [asking, setAsking] = useState(false);
   const { run, busy, failure } = useSignOut(lodge.lodgeId);
+  const unsentCount = useLodges().find(({ lodgeId }) => lodgeId === lodge.lodgeId)?.unsentCount;
   return (
     <>
       <Button
@@ -25,10 +27,10 @@ export default function SignOutButton({ lodge }) {
         onConfirm={run}
         onCancel={() => setAsking(false)}
       >
-        {lodge.unsentCount > 0 && (
+        {unsentCount > 0 && (
           <Banner
             tone="warning"
-            message={`${counted(lodge.unsentCount, 'unsent change')} will wait until you sign in again.`}
+            message={`${counted(unsentCount, 'unsent change')} will wait until you sign in again.`}
           />
         )}
         <Setback failure={failure} />

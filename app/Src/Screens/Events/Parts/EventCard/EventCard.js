@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { Card, Crest, Icon, Text, Touchable } from '../../../../Components';
 import { takesReplies } from '../../../../Helpers/events/phases';
@@ -13,7 +12,7 @@ import useStyles from './EventCardStyles';
 
 const UNSENT = { tone: 'warning', icon: 'time' };
 
-function EventCard({ event, now, times, lodgeName, crestUrl, clash, onOpen }) {
+export default function EventCard({ event, now, times, lodgeName, crestUrl, clash, onOpen }) {
   const { tones } = useLook();
   const styles = useStyles();
   const largeText = useLargeText();
@@ -57,5 +56,3 @@ function EventCard({ event, now, times, lodgeName, crestUrl, clash, onOpen }) {
     </Card>
   );
 }
-
-export default memo(EventCard);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import { List, Text } from '../../../../Components';
 import { useTimeFormat } from '../../../../Hooks/useTimeFormat';
@@ -10,7 +10,7 @@ import useStyles from './EventCardsStyles';
 const keyOf = ({ id }) => id;
 const typeOf = ({ heads }) => (heads ? 'month' : 'event');
 
-function EventRow({ row, lodge, named, isFirst, action, ...card }) {
+const EventRow = memo(function EventRow({ row, lodge, named, isFirst, action, ...card }) {
   const styles = useStyles();
   const times = useTimeFormat(lodge.timeZone);
   if (row.heads) {
@@ -35,7 +35,7 @@ function EventRow({ row, lodge, named, isFirst, action, ...card }) {
       />
     </LookProvider>
   );
-}
+});
 
 /**
  * `rows` are events and their month headings, and `topAction` goes beside the first heading.
