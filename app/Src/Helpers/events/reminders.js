@@ -36,18 +36,27 @@ function inWakingHours(at) {
   return moment.setHours(EVENING, 0, 0, 0);
 }
 
-/** Each reminder that a lodge's events call for. `at` is by the phone's clock, which rings it. */
-export function remindersFor(events, replies, { lodgeNow, phoneNow }) {
+const byMoment = (a, b) => Number(a.moment > b.moment) - Number(a.moment < b.moment);
+
+/** The `most` soonest reminders for a lodge's events. `at` is by the phone's clock, which rings it. */
+export function remindersFor(events, replies, { lodgeNow, phoneNow }, most) {
   const phoneAhead = Math.round((phoneNow - lodgeNow) / MINUTE) * MINUTE;
   const wireNow = toWireTime(lodgeNow);
 
-  const remindersOf = (event) =>
-    Object.entries(KINDS).flatMap(([kind, { title, body, before, leads, isWanted }]) => {
-      if (!isWanted(replies.get(event.id))) return [];
-      const ringAt = (lead) => inWakingHours(Date.parse(event[before]) + phoneAhead - lead);
-      const lead = leads.find((each) => ringAt(each) > phoneNow);
-      return lead ? [{ kind, eventId: event.id, at: ringAt(lead), title, body }] : [];
-    });
+  const momentsOf = ([kind, { before, isWanted }]) =>
+    events
+      .filter(
+        (event) => !event.cancelled && event[before] > wireNow && isWanted(replies.get(event.id)),
+      )
+      .map((event) => ({ kind, eventId: event.id, moment: event[before] }));
 
-  return events.filter((event) => !event.cancelled && event.endAt > wireNow).flatMap(remindersOf);
+  function reminderOf({ kind, eventId, moment }) {
+    const { title, body, leads } = KINDS[kind];
+    const at = leads
+      .map((lead) => inWakingHours(Date.parse(moment) + phoneAhead - lead))
+      .find((ringAt) => ringAt > phoneNow);
+    return at ? [{ kind, eventId, at, title, body }] : [];
+  }
+
+  return Object.entries(KINDS).flatMap(momentsOf).sort(byMoment).slice(0, most).flatMap(reminderOf);
 }

@@ -18,6 +18,16 @@ test('no reminder rings at night, whatever the hour of the deadline', () => {
   }
 });
 
+test('the soonest reminders are kept, even where a distant event closes early', () => {
+  const events = [10, 20, 5].map((closesInDays, index) => ({
+    id: `closes in ${closesInDays}`,
+    rsvpDeadline: toWireTime(now + closesInDays * DAY),
+    startAt: toWireTime(now + (30 + index) * DAY),
+  }));
+  const kept = remindersFor(events, new Map(), { lodgeNow: now, phoneNow: now }, 2);
+  expect(kept.map(({ eventId }) => eventId)).toEqual(['closes in 5', 'closes in 10']);
+});
+
 test('within a day of the deadline there is a last call, and none that is already past', () => {
   expect(remindersOfEventAt(now + 8 * HOUR)).toMatchObject([{ at: now + 5 * HOUR }]);
   expect(remindersOfEventAt(now + HOUR)).toEqual([]);

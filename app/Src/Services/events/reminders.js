@@ -30,7 +30,7 @@ const isAllowed = async () => (await notificationPermission()).granted;
 
 function wantedFor(lodgeId) {
   const clocks = { lodgeNow: lodgeNow(lodgeId), phoneNow: Date.now() };
-  return remindersFor(eventsOf(lodgeId), repliesOf(lodgeId), clocks).map(
+  return remindersFor(eventsOf(lodgeId), repliesOf(lodgeId), clocks, MOST_PENDING).map(
     ({ kind, eventId, ...reminder }) => ({
       ...reminder,
       id: [PREFIX, reminder.at, kind, eventId].join('/'),
