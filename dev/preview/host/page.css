@@ -21,6 +21,12 @@ body {
   height: 100%;
 }
 
+/* A covered screen keeps its size, as on a phone. A list whose rows had none would draw them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 * {
   scrollbar-width: none;
 }
