@@ -8,7 +8,7 @@ export default async function overviewPage(app) {
       members: app.members.list(actor).filter(({ endedAt }) => !endedAt),
       uninvited: app.invitations.invitees(actor).length,
       unanswered: app.feedback.list(actor).filter(({ status }) => status === 'sent').length,
-      events: app.events.list(actor, { when: 'upcoming' }).slice(0, EVENTS_SHOWN),
+      events: app.events.list(actor, { when: 'upcoming', first: EVENTS_SHOWN }),
     }),
   );
 

@@ -91,9 +91,12 @@ async function events(app) {
     edit: (actor, id, input) => app.write(() => edit(actor, id, input)),
     cancel: (actor, id, input) => app.write(() => cancel(actor, id, input?.reason)),
 
-    list(actor, { when = 'all' } = {}) {
+    list(actor, { when = 'all', first } = {}) {
       const span = { upcoming: { endsAfter: Date.now() }, past: { endsBy: Date.now() }, all: {} };
-      const found = app.attendance.withTotals(actor, table.list(actor.lodgeId, span[when]));
+      const found = app.attendance.withTotals(
+        actor,
+        table.list(actor.lodgeId, { ...span[when], first }),
+      );
       return when === 'past' ? found.reverse() : found;
     },
   });

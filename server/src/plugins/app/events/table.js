@@ -1,5 +1,7 @@
 import { toWireTime } from '#protocol/time';
 
+const NO_LIMIT = -1;
+
 const COLUMNS = {
   id: 'id',
   lodgeId: 'lodge_id',
@@ -44,7 +46,8 @@ export function eventTable(database) {
   const select = `SELECT ${eachColumn((column, field) => `${column} AS ${field}`)} FROM events`;
   const selectOne = database.prepare(`${select} WHERE lodge_id = ? AND id = ?`);
   const selectSome = database.prepare(`${select}
-    WHERE lodge_id = ? AND min_degree <= ? AND end_at > ? AND end_at <= ? ORDER BY start_at, rowid`);
+    WHERE lodge_id = ? AND min_degree <= ? AND end_at > ? AND end_at <= ?
+    ORDER BY start_at, rowid LIMIT ?`);
   const upsert = database.prepare(`
     INSERT INTO events (${eachColumn((column) => column)})
     VALUES (${eachColumn((column, field) => `@${field}`)})
@@ -55,8 +58,10 @@ export function eventTable(database) {
       const row = selectOne.get(lodgeId, id);
       return row && toEvent(row);
     },
-    list: (lodgeId, { degree = Infinity, endsAfter = -Infinity, endsBy = Infinity }) =>
-      selectSome.all(lodgeId, degree, endsAfter, endsBy).map(toEvent),
+    list: (
+      lodgeId,
+      { degree = Infinity, endsAfter = -Infinity, endsBy = Infinity, first = NO_LIMIT },
+    ) => selectSome.all(lodgeId, degree, endsAfter, endsBy, first).map(toEvent),
     save: (event) => upsert.run(toRow(event)),
   };
 }
