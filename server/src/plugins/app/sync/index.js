@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import fastifyPlugin from 'fastify-plugin';
 import { LRUCache } from 'lru-cache';
 
@@ -6,7 +6,7 @@ const CACHE_BYTES = 16 * 1024 * 1024;
 const NEVER_CHANGED = '0';
 
 // Random rather than counted, so that a tag from before a restore never matches one after it.
-const newMark = () => randomBytes(6).toString('base64url');
+const newMark = () => randomInt(2 ** 48 - 1).toString(36);
 
 async function sync(app) {
   const collections = [];
