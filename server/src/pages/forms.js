@@ -13,7 +13,12 @@ function routeOptions(url, { summary, query, signedOut, uploadLimit, preHandler 
     ...(query && { querystring: { ...query, additionalProperties: true } }),
     ...(body && { body }),
   };
-  return { schema, preHandler, config: { signedOut, uploadLimit } };
+  return {
+    schema,
+    preHandler,
+    config: { signedOut, uploadLimit },
+    prefixTrailingSlash: 'no-slash',
+  };
 }
 
 export const addPage = (app, url, options, handler) =>
