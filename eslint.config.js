@@ -44,6 +44,16 @@ const layerRule = (folder, ...patterns) =>
 const VIEW_LAYERS = ['Navigation', 'Screens', 'Components'];
 const COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\(|(white|black)$)/i';
 
+const MISSING_FROM_HERMES = [
+  ...['toSorted', 'groupBy', 'fromAsync'].map((property) => ({ property })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((use) => ({
+  ...use,
+  message: 'Node and Chromium have this, but the phone’s engine does not.',
+}));
+
 export default [
   { ignores: ['**/dist/', '.cache/', 'screens/', '**/.expo/', 'app/ios/', 'app/android/'] },
   js.configs.recommended,
@@ -113,6 +123,11 @@ export default [
     noReact,
   ),
   appImportRule('Device/**/*.js', banLayers(...VIEW_LAYERS, 'Hooks', 'Services', 'Store'), noAxios),
+  {
+    files: ['app/Src/**/*.js', 'protocol/**/*.js'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...MISSING_FROM_HERMES] },
+  },
   {
     files: ['app/App.js', 'app/Src/**/*.js'],
     ignores: TESTS,
