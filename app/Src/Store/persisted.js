@@ -21,7 +21,6 @@ const MEMBERSHIP_FIELDS = [
   'unreadCount',
   'routeCursor',
   'newRoutes',
-  'notifiedIds',
   'notificationsOff',
 ];
 

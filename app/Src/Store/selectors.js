@@ -8,7 +8,7 @@ const withAccess = weakMapMemoize((membership, isOpen) => {
 });
 
 const withoutTallies = weakMapMemoize(
-  ({ lastSyncAt, unsentCount, unreadCount, newRoutes, routeCursor, notifiedIds, ...rest }) => rest,
+  ({ lastSyncAt, unsentCount, unreadCount, newRoutes, routeCursor, ...rest }) => rest,
 );
 
 export function selectLodge({ lodges, sessions }, lodgeId) {

@@ -2,6 +2,7 @@ import { fireEvent } from '@testing-library/react-native/pure';
 import { localChannel } from '#dev/push/local-channel';
 import { DAY } from '#protocol/time';
 import { lineOfChapter } from '#test/support/documents';
+import { secretaryOf } from '#test/support/event-fixtures';
 import { joinNewLodge } from '../support/content';
 import { atHomeOf, press, see, unlock } from '../support/journeys';
 import { newPhone } from '../support/phone';
@@ -28,6 +29,15 @@ const untilPushed = (wanted, publish) =>
     const pushes = (await server.pushes()).filter(({ route }) => route.itemId === id);
     return pushes.length === Number(wanted) && pushes;
   });
+
+/** Runs the background task in a fresh process, and takes what it has raised. */
+async function wake(phone) {
+  phone.kill();
+  Object.assign(phone.handset, { appState: 'background', screenLocked: true });
+  phone.load('Services/content/backgroundSync');
+  await Promise.all(phone.process.hardware.emit('background-task'));
+  return shownOn(phone).splice(0);
+}
 
 test('acceptance 8: a tap on a push from another lodge switches to it and opens the file', async () => {
   const { phone, channel } = phoneWithChannel();
@@ -134,16 +144,23 @@ test('with no channel, a background sync of a locked lodge raises each new item 
   await publish.notice({ minDegree: 3 });
   await muted.publish.notice();
 
-  async function wake() {
-    phone.kill();
-    Object.assign(phone.handset, { appState: 'background', screenLocked: true });
-    phone.load('Services/content/backgroundSync');
-    await Promise.all(phone.process.hardware.emit('background-task'));
-    return shownOn(phone).splice(0);
-  }
-
-  expect((await wake()).map(({ content }) => [content.title, content.data])).toEqual([
+  expect((await wake(phone)).map(({ content }) => [content.title, content.data])).toEqual([
     ['New notice', { lodgeId, itemType: 'notice', itemId }],
   ]);
-  expect(await wake()).toEqual([]);
+  expect(await wake(phone)).toEqual([]);
+  const lodge = phone.reduxState().lodges.byId[lodgeId];
+  expect(phone.load('Helpers/unreadCount').unreadCountOf(lodge)).toBe(2);
+});
+
+test('a background sync raises a cancellation, though he never opened the event’s first notification', async () => {
+  const { phone, lodge } = await joinNewLodge();
+  await phone.load('Device/notifications').askNotificationPermission();
+  const secretary = secretaryOf(server, lodge);
+  const event = await secretary.publish();
+  const news = [{ content: { title: 'New or changed event', data: { itemId: event.id } } }];
+
+  expect(await wake(phone)).toMatchObject(news);
+  await secretary.cancel(event);
+  expect(await wake(phone)).toMatchObject(news);
+  expect(await wake(phone)).toEqual([]);
 });

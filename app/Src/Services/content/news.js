@@ -1,4 +1,5 @@
 import { raiseNotification } from '../../Device/notifications';
+import { unreadCountOf } from '../../Helpers/unreadCount';
 import { allMemberships, membershipOf, updateMembership } from '../memberships';
 import { readRecord } from '../records';
 import { checkStatus } from '../status';
@@ -11,7 +12,7 @@ export const wantsNews = (lodge) => lodge?.status === 'active' && !lodge.notific
 export const raiseNews = (route) =>
   raiseNotification({
     id: `news-${route.lodgeId}-${route.itemId}`,
-    title: `New ${route.itemType}`,
+    title: route.itemType === 'event' ? 'New or changed event' : `New ${route.itemType}`,
     body: 'Tap to open it.',
     route,
   });
@@ -20,16 +21,17 @@ export const raiseNews = (route) =>
 export function catchUp(lodgeId) {
   const routeCursor = readRecord(lodgeId, 'routeCursor');
   if (routeCursor === undefined || routeCursor === membershipOf(lodgeId).routeCursor) return;
-  updateMembership(lodgeId, { routeCursor, notifiedIds: [] });
+  updateMembership(lodgeId, { routeCursor });
 }
 
-async function raiseNewsOf({ lodgeId }) {
+async function raiseNewsOf({ lodgeId, routeCursor }) {
   const status = await checkStatus(lodgeId);
   const lodge = membershipOf(lodgeId);
-  if (!status || !wantsNews(lodge)) return;
-  const fresh = status.routes.filter(({ itemId }) => !lodge.notifiedIds?.includes(itemId));
-  for (const route of fresh.slice(-MOST_AT_ONCE)) await raiseNews({ ...route, lodgeId });
-  updateMembership(lodgeId, { notifiedIds: status.routes.map(({ itemId }) => itemId) });
+  if (!status || !wantsNews(lodge) || lodge.routeCursor !== routeCursor) return;
+  // The cursor passes these routes, so their notices join the count that the badges keep.
+  const unreadCount = unreadCountOf(lodge);
+  updateMembership(lodgeId, { routeCursor: status.routeCursor, unreadCount, newRoutes: [] });
+  for (const route of status.routes.slice(-MOST_AT_ONCE)) await raiseNews({ ...route, lodgeId });
 }
 
 /** Asks each lodge, locked or not, what is new, and raises a notification for it once. */
