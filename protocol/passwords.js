@@ -1,4 +1,4 @@
-import commonPasswords from 'fxa-common-password-list';
+import { isListed } from './common-passwords.cjs';
 
 export const PASSWORD_MIN_LENGTH = 12;
 export const PASSWORD_MAX_LENGTH = 256;
@@ -6,8 +6,7 @@ export const PASSWORD_MAX_LENGTH = 256;
 /** Keyboards spell accents in different ways. Spaces count, so a password is never trimmed. */
 export const normalisePassword = (typed) => typed.normalize('NFKC');
 
-const isCommon = (password) =>
-  new Set(password).size <= 2 || commonPasswords.test(password.toLowerCase());
+const isCommon = (password) => new Set(password).size <= 2 || isListed(password.toLowerCase());
 
 function lengthRule(password) {
   const { length } = [...password];
