@@ -1,18 +1,10 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { runExpo } from '#dev/expo';
 import { SAMPLE_LODGES } from '#dev/samples/lodges';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '#dev/samples/logins';
-import { RELEASE_SETTINGS } from './settings.js';
+import { HAS_COMPILER, MOST_BYTES, PLATFORMS, releaseExport } from './export.js';
 
-const PLATFORMS = ['ios', 'android'];
-const MOST_BYTES = 6_000_000;
 const HERMES_MAGIC = 'c61fbc03c103191f';
-// Hermes's compiler is not published for Linux on Arm.
-const HAS_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 const FONTS_IN_USE = [
   'Ionicons',
   'Poppins_400Regular',
@@ -31,23 +23,11 @@ const MARKS_OF_TOOLING = [
   '127.0.0.1:8357',
 ];
 
-const output = fs.mkdtempSync(path.join(os.tmpdir(), 'cabletow-bundles-'));
-const read = (file) => fs.readFileSync(path.join(output, file));
-const bundleFileOf = (platform) => JSON.parse(read('metadata.json')).fileMetadata[platform].bundle;
+const { build, read, bundleFileOf, remove } = releaseExport();
 const sourcesOf = (platform) => JSON.parse(read(`${bundleFileOf(platform)}.map`)).sources;
 
-before(() =>
-  runExpo(
-    [
-      'export',
-      ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-      ...['--output-dir', output, '--source-maps', '--dump-assetmap'],
-      ...(HAS_COMPILER ? [] : ['--no-bytecode']),
-    ],
-    RELEASE_SETTINGS,
-  ),
-);
-after(() => fs.rmSync(output, { recursive: true }));
+before(build);
+after(remove);
 
 for (const platform of PLATFORMS) {
   describe(`the ${platform} release bundle`, () => {

@@ -9,11 +9,11 @@ const areLevel = (a, b) => a.y < b.y + b.height + GAP_DP && b.y < a.y + a.height
 /** Gives `tap(locator)`, which never taps one spot twice so fast that the app counts one tap. */
 export function newFinger() {
   let last = null;
-  return async (target) => {
+  return async (target, click = () => target.click()) => {
     await target.hover();
     const box = await target.boundingBox();
     if (last && (!box || !last.box || areLevel(box, last.box))) await last.rested;
-    await target.click();
+    await click();
     last = { box, rested: pause(GAP_MS) };
   };
 }

@@ -31,7 +31,7 @@ function handsOn(page) {
   const tap = newFinger();
   return {
     tap,
-    press: (name) => tap(first(pressable(name))),
+    press: (name, click) => tap(first(pressable(name)), click),
     type: (label, text) => first(page.getByLabel(label, { exact: true })).fill(text),
     see: (text) => first(page.getByText(text)).waitFor(),
     gone: (text) => first(page.getByText(text)).waitFor({ state: 'detached' }),
