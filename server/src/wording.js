@@ -4,8 +4,6 @@ import { degreeName } from '#protocol/degrees';
 export const audience = (minDegree) =>
   minDegree === 1 ? 'All members' : `${degreeName(minDegree)} and above`;
 
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 function timeWording(timeZone) {
   const styled = (options) => {
     const style = new Intl.DateTimeFormat('en-GB', {

@@ -1,5 +1,5 @@
+import { counted } from '#protocol/counted';
 import { SECOND } from '#protocol/time';
-import { counted } from './counted';
 import { waitInWords } from './times';
 
 const FEW_ATTEMPTS = 5;

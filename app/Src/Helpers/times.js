@@ -1,5 +1,5 @@
+import { counted } from '#protocol/counted';
 import { DAY, HOUR, MINUTE, SECOND } from '#protocol/time';
-import { counted } from './counted';
 import { wallClock } from './wallClock';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];

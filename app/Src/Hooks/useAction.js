@@ -6,7 +6,7 @@ const IDLE = { busy: false, failure: null };
  * Wraps something slow that a member starts. `run` never throws: it resolves to whether the work
  * succeeded, and leaves the error in `failure`. A second tap while it is busy does nothing.
  */
-export default function useAction(perform) {
+export function useAction(perform) {
   const [state, setState] = useState(IDLE);
   const latest = useRef(perform);
   const underWay = useRef(false);

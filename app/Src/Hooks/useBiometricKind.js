@@ -10,7 +10,7 @@ const KINDS = {
 };
 
 /** This phone's biometrics as `{ name, icon }`: null if it has none, undefined until it has said. */
-export default function useBiometricKind() {
+export function useBiometricKind() {
   const [kind, setKind] = useState();
 
   useEffect(() => {

@@ -6,7 +6,7 @@ const TICK = SECOND / 4;
 const secondsUntil = (moment) => Math.max(0, Math.ceil(((moment ?? 0) - Date.now()) / SECOND));
 
 /** Whole seconds left until `moment`. It reads the clock, so time spent in another app counts. */
-export default function useCountdown(moment) {
+export function useCountdown(moment) {
   const subscribe = useCallback(
     (notify) => {
       if (secondsUntil(moment) === 0) return () => {};

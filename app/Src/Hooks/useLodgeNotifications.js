@@ -1,7 +1,7 @@
 import { setLodgeNotifications } from '../Services/content/push';
 import { useLodge } from './useLodges';
 
-export default function useLodgeNotifications(lodgeId) {
+export function useLodgeNotifications(lodgeId) {
   return {
     enabled: !useLodge(lodgeId)?.notificationsOff,
     setEnabled: (enabled) => setLodgeNotifications(lodgeId, enabled),

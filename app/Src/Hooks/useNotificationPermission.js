@@ -4,7 +4,7 @@ import { openPhoneSettings } from '../Device/links';
 import { askNotificationPermission, notificationPermission } from '../Device/notifications';
 
 /** `granted`, `refused` and `canAsk` are all false until the phone has answered. */
-export default function useNotificationPermission() {
+export function useNotificationPermission() {
   const [permission, setPermission] = useState(null);
 
   useEffect(() => {

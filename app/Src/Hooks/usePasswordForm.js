@@ -1,13 +1,13 @@
 import { useFormik } from 'formik';
 import { useRef } from 'react';
 import { fieldErrorsOf } from '../Helpers/failures';
-import useAction from './useAction';
+import { useAction } from './useAction';
 
 /**
  * A form that sends a password. `fields` maps the lodge's field names to the form's: a refusal of
  * one stays under it until he changes it, and anything else is the form's `failure`.
  */
-export default function usePasswordForm({ initialValues, validate, fields, send }) {
+export function usePasswordForm({ initialValues, validate, fields, send }) {
   const refusals = useRef([]);
 
   const errorsOf = (values) => ({

@@ -6,7 +6,7 @@ import { onNotificationTap } from '../Device/notifications';
 import { reachItem } from '../Services/content/reachItem';
 import { membershipOf } from '../Services/memberships';
 import { switchLodge } from '../Services/session/switchLodge';
-import useStage from './entry/useStage';
+import { useStage } from './entry/useStage';
 
 const SCREEN_OF = {
   event: (eventId) => ['EventDetail', { eventId }],
@@ -18,7 +18,7 @@ const SCREEN_OF = {
 const tellWhyNot = ({ message }) => notify({ title: message, tone: 'warning' });
 
 /** Follows a tapped notification to its item, waiting on the way for him to unlock or sign in. */
-export default function usePushRoutes(navigationRef) {
+export function usePushRoutes(navigationRef) {
   const [route, setRoute] = useState(null);
   const { stage, lodge } = useStage();
   const inItsLodge = route?.lodgeId === lodge?.lodgeId;

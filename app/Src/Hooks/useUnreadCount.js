@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { unreadCountOf } from '../Helpers/unreadCount';
 
-export default function useUnreadCount(lodgeId) {
+export function useUnreadCount(lodgeId) {
   return useSelector(({ lodges }) => unreadCountOf(lodges.byId[lodgeId] ?? {}));
 }

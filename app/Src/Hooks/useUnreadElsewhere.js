@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { unreadCountOf } from '../Helpers/unreadCount';
 
-export default function useUnreadElsewhere(lodgeId) {
+export function useUnreadElsewhere(lodgeId) {
   return useSelector(({ lodges }) =>
     Object.values(lodges.byId)
       .filter((lodge) => lodge.lodgeId !== lodgeId)

@@ -1,8 +1,8 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, useMemo } from 'react';
-import useActivationLinks from '../Hooks/entry/useActivationLinks';
-import usePushRoutes from '../Hooks/usePushRoutes';
+import { useActivationLinks } from '../Hooks/entry/useActivationLinks';
+import { usePushRoutes } from '../Hooks/usePushRoutes';
 import Activation from '../Screens/Entry/Activation/Activation';
 import { SwitcherHost } from '../Screens/Lodges/Switcher/SwitcherHost';
 import { navigationTheme, useCalmMotion, useLook } from '../Theme';

@@ -1,8 +1,8 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ToastHost } from '../Components';
-import useSignInWhenNeeded from '../Hooks/entry/useSignInWhenNeeded';
-import useStage from '../Hooks/entry/useStage';
+import { useSignInWhenNeeded } from '../Hooks/entry/useSignInWhenNeeded';
+import { useStage } from '../Hooks/entry/useStage';
 import { LookProvider } from '../Theme';
 import PrivacyCover from './PrivacyCover/PrivacyCover';
 import RootStack from './RootStack';

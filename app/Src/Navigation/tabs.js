@@ -1,6 +1,6 @@
 import { useRefusalCount } from '../Hooks/events/useReplyAlerts';
 import { useCurrentLodge } from '../Hooks/useCurrentLodge';
-import useUnreadCount from '../Hooks/useUnreadCount';
+import { useUnreadCount } from '../Hooks/useUnreadCount';
 import EventList from '../Screens/Events/EventList/EventList';
 import Files from '../Screens/Files/Files/Files';
 import Library from '../Screens/Library/Library/Library';

@@ -1,10 +1,11 @@
 import view from '@fastify/view';
 import fastifyPlugin from 'fastify-plugin';
+import { counted } from '#protocol/counted';
 import { degreeName } from '#protocol/degrees';
 import { standingOf } from '#server/plugins/app/invitations/standing';
+import { audience, timesIn } from '#server/wording';
 import { takeMessages } from './cookies.js';
 import { TEMPLATE_FOLDER, templates } from './templates.js';
-import { audience, counted, timesIn } from '#server/wording';
 
 function signedInFrame(app, { actor, url }) {
   const lodge = app.lodges.get(actor);

@@ -10,7 +10,7 @@ test('a screen that fails to draw says so, and trying again finds him still sign
     throw new Error('A fault in the top bar');
   });
   const { lodge, member } = await memberOfNewLodge();
-  const faulty = { __esModule: true, default: useUnreadElsewhere };
+  const faulty = { useUnreadElsewhere };
   const phone = await freshInstall({ modules: { 'Hooks/useUnreadElsewhere': faulty } });
   await phone.signIn(lodge, member);
   await see(phone, 'Something went wrong');

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useLook } from '../../Theme';
 import Icon from '../Icon/Icon';
 import Text from '../Text/Text';
 import useStyles from './FactStyles';
 
-export default function Fact({ icon, tone = 'secondary', children, ...rest }) {
+function Fact({ icon, tone = 'secondary', children, ...rest }) {
   const { type, growth } = useLook();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -20,3 +21,5 @@ export default function Fact({ icon, tone = 'secondary', children, ...rest }) {
     </View>
   );
 }
+
+export default memo(Fact);

@@ -1,6 +1,6 @@
+import { counted } from '#protocol/counted';
 import { EVENT_TYPES } from '#protocol/events';
 import { allowanceInWords, deadlinePassed } from '#protocol/rsvp';
-import { counted } from '../counted';
 import { closesSoon, hasEnded, takesReplies } from './phases';
 
 export const NOT_SENT = 'Not sent yet';

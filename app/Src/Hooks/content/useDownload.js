@@ -12,7 +12,7 @@ function stateOf(item, copy, percent) {
 }
 
 /** `copy` is the version on the phone, which stays readable while a newer one comes. */
-export default function useDownload(itemType, item) {
+export function useDownload(itemType, item) {
   const { lodgeId } = useCurrentLodge();
   const { id } = item;
   const pick = useCallback((copies) => copies[id], [id]);

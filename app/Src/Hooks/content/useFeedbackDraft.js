@@ -4,7 +4,7 @@ import { draftOf, keepDraft } from '../../Services/content/feedback';
 import { currentLodgeId } from '../../Services/memberships';
 
 /** A lock, a kill or another lodge's notification takes the form away unasked. This brings it back. */
-export default function useFeedbackDraft(lodgeId, form) {
+export function useFeedbackDraft(lodgeId, form) {
   const keep = useEffectEvent(() => keepDraft(lodgeId, form.dirty ? form.values : null));
   const restore = useEffectEvent(() => {
     const draft = draftOf(lodgeId);

@@ -4,10 +4,10 @@ import { feedbackChecks } from '#protocol/feedback';
 import { notify } from '../../Components';
 import { judgedBy } from '../../Helpers/judgedBy';
 import { queueFeedback } from '../../Services/content/feedback';
-import useAction from '../useAction';
+import { useAction } from '../useAction';
 import { useCurrentLodge } from '../useCurrentLodge';
 import { useOnline } from '../useOnline';
-import useFeedbackDraft from './useFeedbackDraft';
+import { useFeedbackDraft } from './useFeedbackDraft';
 
 const BLANK = { category: 'question', subject: '', body: '', refType: 'none', refId: null };
 
@@ -16,7 +16,7 @@ const validationSchema = object({
   body: judgedBy(feedbackChecks.body),
 });
 
-export default function useFeedbackForm(filledIn) {
+export function useFeedbackForm(filledIn) {
   const { lodgeId } = useCurrentLodge();
   const online = useOnline();
 

@@ -1,11 +1,11 @@
 import { useCurrentLodge } from '../useCurrentLodge';
 import { useOutbox } from '../useOutbox';
-import useLodgeList from './useLodgeList';
+import { useLodgeList } from './useLodgeList';
 
 const fromEntry = ({ key, payload, queuedAt }) => ({ ...payload, id: key, createdAt: queuedAt });
 
 /** What he has written, newest first: refused, queued, then what the lodge holds. */
-export default function useFeedbackHistory() {
+export function useFeedbackHistory() {
   const { items: sent, listState } = useLodgeList('feedback');
   const { waiting, refused, dismiss } = useOutbox(useCurrentLodge().lodgeId, 'feedback');
 

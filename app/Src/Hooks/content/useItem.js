@@ -4,7 +4,7 @@ import { useCurrentLodge } from '../useCurrentLodge';
 import { useRecord } from '../useRecord';
 
 /** Undefined once the item is withdrawn or above his degree. */
-export default function useItem(itemType, itemId) {
+export function useItem(itemType, itemId) {
   const pick = useCallback((items) => items.find(({ id }) => id === itemId), [itemId]);
   return useRecord(useCurrentLodge().lodgeId, COLLECTION_OF[itemType], pick);
 }

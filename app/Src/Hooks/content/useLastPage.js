@@ -3,7 +3,7 @@ import { pageTurned } from '../../Store/reading';
 import { useCurrentLodge } from '../useCurrentLodge';
 
 /** A new version may be shorter than the one in which he stopped, hence `pageCount`. */
-export default function useLastPage(itemId, pageCount = Infinity) {
+export function useLastPage(itemId, pageCount = Infinity) {
   const { lodgeId } = useCurrentLodge();
   const dispatch = useDispatch();
   const lastPage = useSelector(({ reading }) => reading.lastPages[lodgeId]?.[itemId] ?? 1);

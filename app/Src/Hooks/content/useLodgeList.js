@@ -7,7 +7,7 @@ const NONE = [];
 const keyExtractor = ({ id }) => id;
 
 /** One of the current lodge's synced lists, and the props that show its state in a List. */
-export default function useLodgeList(collection) {
+export function useLodgeList(collection) {
   const { lodgeId } = useCurrentLodge();
   const items = useRecord(lodgeId, collection);
   const { refresh, refreshing, failure } = useSync(lodgeId);

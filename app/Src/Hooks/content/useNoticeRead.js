@@ -3,7 +3,7 @@ import { READ_NOTICES } from '../../Services/content/notices';
 import { useCurrentLodge } from '../useCurrentLodge';
 import { useRecord } from '../useRecord';
 
-export default function useNoticeRead(noticeId) {
+export function useNoticeRead(noticeId) {
   const isRead = useCallback((ids) => ids.includes(noticeId), [noticeId]);
   return useRecord(useCurrentLodge().lodgeId, READ_NOTICES, isRead) ?? false;
 }

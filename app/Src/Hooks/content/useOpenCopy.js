@@ -8,7 +8,7 @@ import { useCurrentLodge } from '../useCurrentLodge';
 const OPENING = {};
 
 /** Decrypts a download for as long as it is on screen: `{ opened }`, `{ failure }` or neither. */
-export default function useOpenCopy(copy) {
+export function useOpenCopy(copy) {
   const { lodgeId } = useCurrentLodge();
   const [outcome, setOutcome] = useState(OPENING);
 

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { noteNoticeRead } from '../../Services/content/notices';
 import { tellIfFails } from '../tellIfFails';
 import { useCurrentLodge } from '../useCurrentLodge';
-import useItem from './useItem';
+import { useItem } from './useItem';
 
 /** The notice, which counts as read from now on. */
-export default function useOpenNotice(noticeId) {
+export function useOpenNotice(noticeId) {
   const { lodgeId } = useCurrentLodge();
 
   useEffect(() => {

@@ -10,7 +10,7 @@ import { lookUpLodge } from '../../Services/session/activation';
 import { beginSignIn } from '../../Services/session/signIn';
 import { removeLodge } from '../../Services/session/wipe';
 import { tellIfFails } from '../tellIfFails';
-import useAction from '../useAction';
+import { useAction } from '../useAction';
 
 const numberIn = (typed = '') => numberInLink(typed) ?? typed;
 
@@ -25,7 +25,7 @@ async function startOn(lodge) {
   beginSignIn(lodge);
 }
 
-export default function useActivation() {
+export function useActivation() {
   const [found, setFound] = useState(null);
   const lookup = useAction(async (typed) => setFound(await lookUpLodge(numberIn(typed))));
   const form = useFormik({

@@ -3,7 +3,7 @@ import { numberInLink } from '#protocol/activation-link';
 import { launchLink, onLink } from '../../Device/links';
 
 /** Calls `onNumber` for an activation link, whether it starts the app or finds it running. */
-export default function useActivationLinks(onNumber) {
+export function useActivationLinks(onNumber) {
   useEffect(() => {
     function follow(url) {
       const number = url && numberInLink(url);

@@ -8,6 +8,6 @@ async function copy(text, confirmation) {
 }
 
 /** The ways to hand something to another app on this phone. */
-export default function useOtherApps() {
+export function useOtherApps() {
   return { open: openLink, copy };
 }

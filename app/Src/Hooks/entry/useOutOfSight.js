@@ -3,7 +3,7 @@ import { onAppState } from '../../Device/appState';
 import { hideFromAppSwitcher } from '../../Device/appSwitcher';
 
 /** Keeps the app's picture out of the app switcher. True while the app is in the background. */
-export default function useOutOfSight() {
+export function useOutOfSight() {
   const [away, setAway] = useState(false);
 
   useEffect(() => hideFromAppSwitcher(), []);

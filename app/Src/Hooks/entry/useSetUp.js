@@ -1,12 +1,12 @@
 import { useLayoutEffect, useState } from 'react';
 import { enableBiometrics } from '../../Services/session/biometrics';
 import { endSignIn } from '../../Services/session/signIn';
-import useBiometricKind from '../useBiometricKind';
+import { useBiometricKind } from '../useBiometricKind';
 import { useLodge } from '../useLodges';
-import useNotificationPermission from '../useNotificationPermission';
+import { useNotificationPermission } from '../useNotificationPermission';
 
 /** What is left to offer once he is signed in. When nothing is, the sign-in ends. */
-export default function useSetUp({ lodge: { lodgeId }, recoveryCodes, firstOnPhone }) {
+export function useSetUp({ lodge: { lodgeId }, recoveryCodes, firstOnPhone }) {
   const lodge = useLodge(lodgeId);
   const biometrics = useBiometricKind();
   const notifications = useNotificationPermission();

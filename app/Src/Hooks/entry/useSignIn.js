@@ -2,7 +2,7 @@ import * as signIn from '../../Services/session/signIn';
 import { useSignInFlow } from '../useSignInFlow';
 
 /** The sign-in under way and its actions, which throw what the lodge refuses. */
-export default function useSignIn() {
+export function useSignIn() {
   const flow = useSignInFlow();
   return { ...signIn, flow, restart: () => signIn.beginSignIn(flow.lodge) };
 }

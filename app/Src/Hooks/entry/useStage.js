@@ -10,7 +10,7 @@ function isOnShow(flow, added, current) {
 }
 
 /** Which part of the app is on show: 'noLodge', 'signingIn', or the current lodge's access. */
-export default function useStage() {
+export function useStage() {
   const current = useCurrentLodge();
   const flow = useSignInFlow();
   const added = useLodge(flow?.lodge.lodgeId);

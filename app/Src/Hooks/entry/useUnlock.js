@@ -5,8 +5,8 @@ import { credentialsSchema } from '../../Helpers/credentials';
 import { onAppState } from '../../Device/appState';
 import { beginSignIn } from '../../Services/session/signIn';
 import { unlockWithBiometrics, unlockWithPassword } from '../../Services/session/unlock';
-import useAction from '../useAction';
-import useBiometricKind from '../useBiometricKind';
+import { useAction } from '../useAction';
+import { useBiometricKind } from '../useBiometricKind';
 
 const schema = credentialsSchema.pick(['password']);
 
@@ -25,7 +25,7 @@ function useFirstPrompt(wanted, prompt) {
   }, [wanted, prompt]);
 }
 
-export default function useUnlock(lodge, inView) {
+export function useUnlock(lodge, inView) {
   const kind = useBiometricKind();
   const biometrics = lodge.biometrics ? kind : null;
   const [choseTyping, setChoseTyping] = useState(false);

@@ -3,15 +3,15 @@ import { byStart, clashesAmong } from '../../Helpers/events/agenda';
 import { upcoming } from '../../Helpers/events/phases';
 import { switchLodge } from '../../Services/session/switchLodge';
 import { syncLodge } from '../../Services/sync';
-import useAction from '../useAction';
+import { useAction } from '../useAction';
 import { useCurrentLodge } from '../useCurrentLodge';
 import { useLodges } from '../useLodges';
 import { useRecordOfLodges } from '../useRecord';
-import useLodgeNow from './useLodgeNow';
-import useReplies from './useReplies';
+import { useLodgeNow } from './useLodgeNow';
+import { useReplies } from './useReplies';
 
 /** The coming events of every open lodge, as one list. */
-export default function useAgenda() {
+export function useAgenda() {
   const all = useLodges();
   const lodges = all.filter(({ access }) => access === 'open');
   const lodgeIds = lodges.map(({ lodgeId }) => lodgeId);

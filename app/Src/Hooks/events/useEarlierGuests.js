@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { earlierGuests } from '../../Helpers/events/replies';
-import useReplies from './useReplies';
+import { useReplies } from './useReplies';
 
 const MOST_OFFERED = 6;
 

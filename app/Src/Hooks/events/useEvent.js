@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { notify } from '../../Components';
 import { openLink } from '../../Device/links';
 import { useRecord } from '../useRecord';
-import useLodgeNow from './useLodgeNow';
+import { useLodgeNow } from './useLodgeNow';
 
 const NO_EVENTS = [];
 

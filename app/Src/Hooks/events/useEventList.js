@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { EVENT_FILTERS } from '../../Helpers/events/agenda';
 import { past, upcoming } from '../../Helpers/events/phases';
 import { useRecord } from '../useRecord';
-import useLodgeNow from './useLodgeNow';
-import useReplies from './useReplies';
+import { useLodgeNow } from './useLodgeNow';
+import { useReplies } from './useReplies';
 
 const NO_EVENTS = [];
 

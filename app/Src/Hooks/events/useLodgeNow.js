@@ -5,7 +5,7 @@ import { nextTurn } from '../../Helpers/events/phases';
 import { lodgeNow } from '../../Services/clock';
 
 /** The lodge's time. It moves on each minute, and just as one of `events` closes, starts or ends. */
-export default function useLodgeNow({ lodgeId, clockOffset }, events) {
+export function useLodgeNow({ lodgeId, clockOffset }, events) {
   const [now, setNow] = useState(() => lodgeNow(lodgeId));
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import { RSVP_KIND } from '../../Helpers/events/replies';
 import { useOutbox } from '../useOutbox';
 
 /** Points out a refusal as it arrives, since its banner may be scrolled out of his sight. */
-export default function useRefusalToast({ lodgeId, id: eventId }) {
+export function useRefusalToast({ lodgeId, id: eventId }) {
   const { refused } = useOutbox(lodgeId, RSVP_KIND);
   const { id, reason } = refused.findLast(({ key }) => key === eventId) ?? {};
   const known = useRef(refused.map((entry) => entry.id));

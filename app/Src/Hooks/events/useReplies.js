@@ -3,7 +3,7 @@ import { repliesByEvent } from '../../Helpers/events/replies';
 import { useRecordOfLodges } from '../useRecord';
 
 /** His replies in these lodges, sent or not, by event. */
-export default function useReplies(lodgeIds) {
+export function useReplies(lodgeIds) {
   const saved = useRecordOfLodges(lodgeIds, 'rsvps');
   const queues = useRecordOfLodges(lodgeIds, 'outbox');
   return useMemo(

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import useLodgeNow from '../events/useLodgeNow';
+import { useLodgeNow } from '../events/useLodgeNow';
 import { useOnline } from '../useOnline';
 import { useSync } from '../useSync';
 import { useTimeFormat } from '../useTimeFormat';
@@ -21,7 +21,7 @@ function troubleWith(lodge, online, failure) {
 }
 
 /** When the phone last heard from the lodge, and what stands in the way now. */
-export default function useContact(lodge) {
+export function useContact(lodge) {
   const online = useOnline();
   const lastSyncAt = useSelector(({ lodges }) => lodges.byId[lodge.lodgeId]?.lastSyncAt ?? null);
   const syncing = useSelector(

@@ -4,7 +4,7 @@ import { removeLodge } from '../../Services/session/wipe';
 import { useSignInFlow } from '../useSignInFlow';
 
 /** Choosing a lodge also drops a half-done sign-in that would stand in its way. */
-export default function useLodgeChoices() {
+export function useLodgeChoices() {
   const signingInTo = useSignInFlow()?.lodge.lodgeId;
 
   return {

@@ -2,7 +2,7 @@ import { RSVP_KIND } from '../../Helpers/events/replies';
 import { useOutbox } from '../useOutbox';
 
 /** Each change that has not reached the lodge, in words. A locked lodge's cannot be read. */
-export default function useUnsentChanges(lodgeId) {
+export function useUnsentChanges(lodgeId) {
   const replies = useOutbox(lodgeId, RSVP_KIND).waiting;
   const feedback = useOutbox(lodgeId, 'feedback').waiting;
 

@@ -1,6 +1,6 @@
 import { listActivity } from '../../Services/session/security';
-import useLiveList from './useLiveList';
+import { useLiveList } from './useLiveList';
 
-export default function useActivity() {
+export function useActivity() {
   return useLiveList('activity', listActivity);
 }

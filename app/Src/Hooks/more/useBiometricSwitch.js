@@ -1,6 +1,6 @@
 import { disableBiometrics, enableBiometrics } from '../../Services/session/biometrics';
-import useAction from '../useAction';
+import { useAction } from '../useAction';
 
-export default function useBiometricSwitch(lodgeId) {
+export function useBiometricSwitch(lodgeId) {
   return useAction((wanted) => (wanted ? enableBiometrics(lodgeId) : disableBiometrics(lodgeId)));
 }

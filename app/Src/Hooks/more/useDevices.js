@@ -5,14 +5,14 @@ import {
   signOutOtherDevices,
 } from '../../Services/session/devices';
 import { useCurrentLodge } from '../useCurrentLodge';
-import useLiveList from './useLiveList';
+import { useLiveList } from './useLiveList';
 
 const WIPE_CHECK_INTERVAL = 10_000;
 
 const whileAwaitingWipe = ({ state }) =>
   state.data?.some(({ status }) => status === 'awaitingWipe') ? WIPE_CHECK_INTERVAL : false;
 
-export default function useDevices() {
+export function useDevices() {
   const { lodgeId } = useCurrentLodge();
   const list = useLiveList('devices', listDevices, { refetchInterval: whileAwaitingWipe });
 

@@ -9,7 +9,7 @@ import {
 import { useCurrentLodge } from '../useCurrentLodge';
 
 /** The steps from his password to a proven new factor. The old one holds until the last. */
-export default function useFactorChange() {
+export function useFactorChange() {
   const { lodgeId } = useCurrentLodge();
   const [step, setStep] = useState({ step: 'credentials' });
   const moveOn = (next) => setStep((last) => ({ methods: last.methods, ...next(last) }));

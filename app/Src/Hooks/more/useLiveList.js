@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import useAction from '../useAction';
+import { useAction } from '../useAction';
 import { useCurrentLodge } from '../useCurrentLodge';
 import { useOnline } from '../useOnline';
 
 /** A list that is fetched afresh on each visit: an old one could hide an intruder. */
-export default function useLiveList(name, fetchList, options) {
+export function useLiveList(name, fetchList, options) {
   const { lodgeId } = useCurrentLodge();
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ['lodge', lodgeId, 'live', name],

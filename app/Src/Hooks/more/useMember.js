@@ -1,6 +1,6 @@
 import { useCurrentLodge } from '../useCurrentLodge';
 import { useRecord } from '../useRecord';
 
-export default function useMember() {
+export function useMember() {
   return useRecord(useCurrentLodge().lodgeId, 'member');
 }

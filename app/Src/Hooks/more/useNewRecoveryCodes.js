@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { renewRecoveryCodes } from '../../Services/session/security';
 import { useCurrentLodge } from '../useCurrentLodge';
 
-export default function useNewRecoveryCodes() {
+export function useNewRecoveryCodes() {
   const { lodgeId } = useCurrentLodge();
   const [codes, setCodes] = useState(null);
 

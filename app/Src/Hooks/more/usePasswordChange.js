@@ -1,9 +1,9 @@
 import { validateNewPassword } from '../../Helpers/newPassword';
 import { changePassword } from '../../Services/session/changePassword';
 import { useCurrentLodge } from '../useCurrentLodge';
-import usePasswordForm from '../usePasswordForm';
+import { usePasswordForm } from '../usePasswordForm';
 
-export default function usePasswordChange(onChanged) {
+export function usePasswordChange(onChanged) {
   const { lodgeId, username } = useCurrentLodge();
   return usePasswordForm({
     initialValues: { username, current: '', password: '', confirm: '' },

@@ -1,6 +1,6 @@
 import { signOut } from '../../Services/session/signOut';
-import useAction from '../useAction';
+import { useAction } from '../useAction';
 
-export default function useSignOut(lodgeId) {
+export function useSignOut(lodgeId) {
   return useAction(() => signOut(lodgeId));
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { BrandBlock, Mark } from '../../Components';
-import useOutOfSight from '../../Hooks/entry/useOutOfSight';
+import { useOutOfSight } from '../../Hooks/entry/useOutOfSight';
 import { LookProvider } from '../../Theme';
 import useStyles from './PrivacyCoverStyles';
 

@@ -1,8 +1,8 @@
+import { counted } from '#protocol/counted';
 import { Problem } from '#protocol/problem';
 import { addForm, addPage } from '#server/pages/forms';
 import { linkToMember } from '#server/pages/links';
 import { printedSlips } from '#server/pages/printed-slips';
-import { counted } from '#server/wording';
 import { lodgeQrCode } from '#server/plugins/app/invitations/documents';
 import { slipOf } from '#server/plugins/app/invitations/slips';
 import { canBeMailed, standingOf } from '#server/plugins/app/invitations/standing';

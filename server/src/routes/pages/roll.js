@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
+import { counted } from '#protocol/counted';
 import { Problem } from '#protocol/problem';
 import { fileField } from '#server/pages/fields';
 import { addForm } from '#server/pages/forms';
 import { heldForAnHour } from '#server/pages/held';
-import { counted } from '#server/wording';
 import { MAX_ROLL_BYTES, MAX_ROLL_MEGABYTES, MAX_ROLL_ROWS } from '#server/plugins/app/roll/limits';
 
 const IMPORT = '/admin/members/import';

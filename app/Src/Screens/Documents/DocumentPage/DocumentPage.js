@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Message, Page, Spinner } from '../../../Components';
-import useDownload from '../../../Hooks/content/useDownload';
-import useItem from '../../../Hooks/content/useItem';
-import useOpenCopy from '../../../Hooks/content/useOpenCopy';
+import { useDownload } from '../../../Hooks/content/useDownload';
+import { useItem } from '../../../Hooks/content/useItem';
+import { useOpenCopy } from '../../../Hooks/content/useOpenCopy';
 import DownloadWait from '../DownloadWait/DownloadWait';
 import MarkdownPages from '../MarkdownPages/MarkdownPages';
 import PdfPages from '../PdfPages/PdfPages';

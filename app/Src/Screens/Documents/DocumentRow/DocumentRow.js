@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Banner, Button, Card, Cluster, Pill, ProgressBar, Row } from '../../../Components';
-import useDownload from '../../../Hooks/content/useDownload';
+import { useDownload } from '../../../Hooks/content/useDownload';
 import useStyles from './DocumentRowStyles';
 
 const PILLS = {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton, Page, Segmented, Sheet } from '../../../Components';
-import useLastPage from '../../../Hooks/content/useLastPage';
-import useTextSize from '../../../Hooks/content/useTextSize';
+import { useLastPage } from '../../../Hooks/content/useLastPage';
+import { useTextSize } from '../../../Hooks/content/useTextSize';
 import BookText from '../BookText/BookText';
 import PageBar from '../PageBar/PageBar';
 import useStyles from './MarkdownPagesStyles';

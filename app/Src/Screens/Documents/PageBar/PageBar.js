@@ -8,7 +8,7 @@ import useStyles from './PageBarStyles';
 // The bar never scrolls away, so it leaves the room for large text to the page.
 const GROWTH = 1.3;
 
-function ContentsEntry({ entry: { title, level, page }, onChoose }) {
+function ContentsRow({ entry: { title, level, page }, onChoose }) {
   const styles = useStyles();
   return (
     <Touchable onPress={() => onChoose(page)} style={[styles.entry, level > 2 && styles.subEntry]}>
@@ -69,7 +69,7 @@ export default function PageBar({ page, pageCount, contents, onTurn }) {
         visible={listing}
         title="Contents"
         data={entries}
-        renderItem={({ item }) => <ContentsEntry entry={item} onChoose={turnTo} />}
+        renderItem={({ item }) => <ContentsRow entry={item} onChoose={turnTo} />}
         onClose={() => setListing(false)}
       />
     </View>

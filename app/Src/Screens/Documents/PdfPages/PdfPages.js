@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Page } from '../../../Components';
 import PdfView from '../../../Device/PdfView';
-import useLastPage from '../../../Hooks/content/useLastPage';
+import { useLastPage } from '../../../Hooks/content/useLastPage';
 import PageBar from '../PageBar/PageBar';
 import useStyles from './PdfPagesStyles';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import useActivation from '../../../Hooks/entry/useActivation';
-import useLodgeChoices from '../../../Hooks/lodges/useLodgeChoices';
+import { useActivation } from '../../../Hooks/entry/useActivation';
+import { useLodgeChoices } from '../../../Hooks/lodges/useLodgeChoices';
 import { LookProvider } from '../../../Theme';
 import StepPage from '../Parts/StepPage/StepPage';
 import FoundLodge from './FoundLodge';

@@ -1,6 +1,6 @@
 import { Message, Page } from '../../../Components';
-import useLodgeChoices from '../../../Hooks/lodges/useLodgeChoices';
-import useAction from '../../../Hooks/useAction';
+import { useLodgeChoices } from '../../../Hooks/lodges/useLodgeChoices';
+import { useAction } from '../../../Hooks/useAction';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
 import { useOpenSwitcher } from '../../Lodges/Switcher/SwitcherHost';
 import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';

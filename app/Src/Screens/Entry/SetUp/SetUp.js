@@ -1,6 +1,6 @@
 import { Button } from '../../../Components';
-import useSetUp from '../../../Hooks/entry/useSetUp';
-import useAction from '../../../Hooks/useAction';
+import { useSetUp } from '../../../Hooks/entry/useSetUp';
+import { useAction } from '../../../Hooks/useAction';
 import RecoveryCodes from '../Parts/RecoveryCodes/RecoveryCodes';
 import Setback from '../Parts/Setback/Setback';
 import StepPage from '../Parts/StepPage/StepPage';

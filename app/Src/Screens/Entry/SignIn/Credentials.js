@@ -4,7 +4,7 @@ import { Banner, Button, Card, PasswordField } from '../../../Components';
 import { credentialsSchema } from '../../../Helpers/credentials';
 import { remedyFor } from '../../../Helpers/setbacks';
 import { hasTimedOut } from '../../../Helpers/signInSteps';
-import useAttempts from '../../../Hooks/entry/useAttempts';
+import { useAttempts } from '../../../Hooks/entry/useAttempts';
 import { useLodge } from '../../../Hooks/useLodges';
 import Lockout from '../Parts/Lockout/Lockout';
 import OtherLodges from '../Parts/OtherLodges/OtherLodges';

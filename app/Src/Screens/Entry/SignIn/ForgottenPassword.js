@@ -1,7 +1,7 @@
 import { FormikProvider, useFormik } from 'formik';
 import { Button, Card } from '../../../Components';
 import { credentialsSchema } from '../../../Helpers/credentials';
-import useAction from '../../../Hooks/useAction';
+import { useAction } from '../../../Hooks/useAction';
 import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';
 import SendButton from '../Parts/SendButton/SendButton';
 import StepPage from '../Parts/StepPage/StepPage';

@@ -1,6 +1,6 @@
 import { Button, Spinner } from '../../../Components';
 import { remedyFor } from '../../../Helpers/setbacks';
-import useAction from '../../../Hooks/useAction';
+import { useAction } from '../../../Hooks/useAction';
 import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';
 import Setback from '../Parts/Setback/Setback';
 import StepPage from '../Parts/StepPage/StepPage';

@@ -1,7 +1,7 @@
 import { FormikProvider } from 'formik';
 import { Card } from '../../../Components';
 import { validateNewPassword } from '../../../Helpers/newPassword';
-import usePasswordForm from '../../../Hooks/usePasswordForm';
+import { usePasswordForm } from '../../../Hooks/usePasswordForm';
 import NewPasswordFields from '../Parts/NewPasswordFields/NewPasswordFields';
 import SendButton from '../Parts/SendButton/SendButton';
 import StepPage from '../Parts/StepPage/StepPage';

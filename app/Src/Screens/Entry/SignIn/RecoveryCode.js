@@ -1,7 +1,7 @@
 import { FormikProvider, useFormik } from 'formik';
 import { object, string } from 'yup';
 import { Card, TextField } from '../../../Components';
-import useAttempts from '../../../Hooks/entry/useAttempts';
+import { useAttempts } from '../../../Hooks/entry/useAttempts';
 import AttemptsLeft from '../Parts/AttemptsLeft/AttemptsLeft';
 import Lockout from '../Parts/Lockout/Lockout';
 import SecretaryContact from '../Parts/SecretaryContact/SecretaryContact';

@@ -1,4 +1,4 @@
-import useSignIn from '../../../Hooks/entry/useSignIn';
+import { useSignIn } from '../../../Hooks/entry/useSignIn';
 import SetUp from '../SetUp/SetUp';
 import Credentials from './Credentials';
 import Enrol from './Enrol';

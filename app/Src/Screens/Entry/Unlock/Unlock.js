@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { View } from 'react-native';
 import { Button, Card, IconDisc, Page, PasswordField, Text } from '../../../Components';
-import useUnlock from '../../../Hooks/entry/useUnlock';
+import { useUnlock } from '../../../Hooks/entry/useUnlock';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
 import { useLargeText } from '../../../Theme';
 import OtherLodges from '../Parts/OtherLodges/OtherLodges';

@@ -1,6 +1,6 @@
 import { Banner, Page } from '../../../Components';
 import { underMonthHeadings } from '../../../Helpers/events/agenda';
-import useAgenda from '../../../Hooks/events/useAgenda';
+import { useAgenda } from '../../../Hooks/events/useAgenda';
 import LodgeAlerts from '../Parts/Alerts/LodgeAlerts';
 import EventCards from '../Parts/EventCards/EventCards';
 

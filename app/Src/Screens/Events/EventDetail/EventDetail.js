@@ -1,6 +1,6 @@
 import { Banner, Page } from '../../../Components';
 import { useEvent } from '../../../Hooks/events/useEvent';
-import useRefusalToast from '../../../Hooks/events/useRefusalToast';
+import { useRefusalToast } from '../../../Hooks/events/useRefusalToast';
 import { useReply } from '../../../Hooks/events/useReply';
 import { useReplyAlerts } from '../../../Hooks/events/useReplyAlerts';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { counted } from '#protocol/counted';
 import { Card, Cluster, FactTile, Section, Text } from '../../../Components';
-import { counted } from '../../../Helpers/counted';
 import useStyles from './EventDetailStyles';
 
 function Terms({ event: { rsvpDeadline, guestAllowance, hasMeal, diningCost, dress }, times }) {

@@ -12,8 +12,8 @@ import {
   Text,
   TextField,
 } from '../../../Components';
-import useFeedbackForm from '../../../Hooks/content/useFeedbackForm';
-import useFeedbackHistory from '../../../Hooks/content/useFeedbackHistory';
+import { useFeedbackForm } from '../../../Hooks/content/useFeedbackForm';
+import { useFeedbackHistory } from '../../../Hooks/content/useFeedbackHistory';
 import FeedbackCard from '../Parts/FeedbackCard/FeedbackCard';
 import ItemLink from '../Parts/ItemLink/ItemLink';
 

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { FILE_CATEGORY_NAMES, MEGABYTE } from '#protocol/content';
 import { FilterPills, List } from '../../../Components';
 import { sizeInWords } from '../../../Helpers/sizeInWords';
-import useLodgeList from '../../../Hooks/content/useLodgeList';
+import { useLodgeList } from '../../../Hooks/content/useLodgeList';
 import { useTimeFormat } from '../../../Hooks/useTimeFormat';
 import DocumentRow from '../../Documents/DocumentRow/DocumentRow';
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { PDF_TYPE } from '#protocol/content';
 import { List } from '../../../Components';
 import { sizeInWords } from '../../../Helpers/sizeInWords';
-import useLodgeList from '../../../Hooks/content/useLodgeList';
+import { useLodgeList } from '../../../Hooks/content/useLodgeList';
 import DocumentRow from '../../Documents/DocumentRow/DocumentRow';
 
 const EMPTY = {

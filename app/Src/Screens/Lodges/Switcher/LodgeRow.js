@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { counted } from '#protocol/counted';
 import { Badge, Icon, Text } from '../../../Components';
-import { counted } from '../../../Helpers/counted';
-import useUnreadCount from '../../../Hooks/useUnreadCount';
+import { useUnreadCount } from '../../../Hooks/useUnreadCount';
 import { useLargeText } from '../../../Theme';
 import CrestButton from '../CrestButton/CrestButton';
 import useStyles from './LodgeRowStyles';

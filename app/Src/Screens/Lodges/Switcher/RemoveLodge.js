@@ -1,8 +1,8 @@
+import { counted } from '#protocol/counted';
 import { Banner, ConfirmDialog, announce } from '../../../Components';
-import { counted } from '../../../Helpers/counted';
-import useLodgeChoices from '../../../Hooks/lodges/useLodgeChoices';
-import useUnsentChanges from '../../../Hooks/lodges/useUnsentChanges';
-import useAction from '../../../Hooks/useAction';
+import { useLodgeChoices } from '../../../Hooks/lodges/useLodgeChoices';
+import { useUnsentChanges } from '../../../Hooks/lodges/useUnsentChanges';
+import { useAction } from '../../../Hooks/useAction';
 
 export default function RemoveLodge({ lodge, onEnd }) {
   const { remove } = useLodgeChoices();

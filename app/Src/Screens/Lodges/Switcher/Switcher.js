@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, Sheet, Text } from '../../../Components';
-import useLodgeChoices from '../../../Hooks/lodges/useLodgeChoices';
+import { useLodgeChoices } from '../../../Hooks/lodges/useLodgeChoices';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
 import { useLodges } from '../../../Hooks/useLodges';
 import LodgeRow from './LodgeRow';

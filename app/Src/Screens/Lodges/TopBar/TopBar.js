@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Badge, BrandBlock, Icon, Text } from '../../../Components';
-import useContact from '../../../Hooks/lodges/useContact';
+import { useContact } from '../../../Hooks/lodges/useContact';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
-import useUnreadElsewhere from '../../../Hooks/useUnreadElsewhere';
+import { useUnreadElsewhere } from '../../../Hooks/useUnreadElsewhere';
 import { useLargeText } from '../../../Theme';
 import CrestButton from '../CrestButton/CrestButton';
 import { useOpenSwitcher } from '../Switcher/SwitcherHost';

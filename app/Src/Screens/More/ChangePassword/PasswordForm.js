@@ -1,7 +1,7 @@
 import { FormikProvider } from 'formik';
 import { Banner, Button, Card, DiscardGuard } from '../../../Components';
 import { remedyFor } from '../../../Helpers/setbacks';
-import usePasswordChange from '../../../Hooks/more/usePasswordChange';
+import { usePasswordChange } from '../../../Hooks/more/usePasswordChange';
 import { useOnline } from '../../../Hooks/useOnline';
 import NewPasswordFields from '../../Entry/Parts/NewPasswordFields/NewPasswordFields';
 import Setback from '../../Entry/Parts/Setback/Setback';

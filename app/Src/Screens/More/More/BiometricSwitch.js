@@ -1,6 +1,6 @@
 import { RowGroup, SwitchRow } from '../../../Components';
-import useBiometricSwitch from '../../../Hooks/more/useBiometricSwitch';
-import useBiometricKind from '../../../Hooks/useBiometricKind';
+import { useBiometricSwitch } from '../../../Hooks/more/useBiometricSwitch';
+import { useBiometricKind } from '../../../Hooks/useBiometricKind';
 import Setback from '../../Entry/Parts/Setback/Setback';
 
 export default function BiometricSwitch({ lodge }) {

@@ -1,7 +1,7 @@
 import { Banner, Crest, RowGroup, Section, SwitchRow } from '../../../Components';
-import useLodgeNotifications from '../../../Hooks/useLodgeNotifications';
+import { useLodgeNotifications } from '../../../Hooks/useLodgeNotifications';
 import { useLodges } from '../../../Hooks/useLodges';
-import useNotificationPermission from '../../../Hooks/useNotificationPermission';
+import { useNotificationPermission } from '../../../Hooks/useNotificationPermission';
 
 function LodgeSwitch({ lodge }) {
   const { enabled, setEnabled } = useLodgeNotifications(lodge.lodgeId);

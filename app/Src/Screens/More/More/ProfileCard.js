@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { degreeName } from '#protocol/degrees';
 import { BrandBlock, IconDisc, Text } from '../../../Components';
 import { initialsOf } from '../../../Helpers/initials';
-import useMember from '../../../Hooks/more/useMember';
+import { useMember } from '../../../Hooks/more/useMember';
 import { useLargeText } from '../../../Theme';
 import useStyles from './MoreStyles';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { counted } from '#protocol/counted';
 import { Banner, Button, ConfirmDialog } from '../../../Components';
-import { counted } from '../../../Helpers/counted';
-import useSignOut from '../../../Hooks/more/useSignOut';
+import { useSignOut } from '../../../Hooks/more/useSignOut';
 import { useLodges } from '../../../Hooks/useLodges';
 import Setback from '../../Entry/Parts/Setback/Setback';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, Page, Text } from '../../../Components';
-import useDevices from '../../../Hooks/more/useDevices';
+import { useDevices } from '../../../Hooks/more/useDevices';
 import LiveList from '../Parts/LiveList/LiveList';
 import PasswordDialog from '../Parts/PasswordDialog/PasswordDialog';
 import DeviceCard from './DeviceCard';

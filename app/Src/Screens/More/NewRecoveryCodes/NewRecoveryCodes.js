@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { counted } from '#protocol/counted';
 import { DiscardGuard, Message, Page } from '../../../Components';
-import { counted } from '../../../Helpers/counted';
-import useMember from '../../../Hooks/more/useMember';
-import useNewRecoveryCodes from '../../../Hooks/more/useNewRecoveryCodes';
+import { useMember } from '../../../Hooks/more/useMember';
+import { useNewRecoveryCodes } from '../../../Hooks/more/useNewRecoveryCodes';
 import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
 import RecoveryCodes from '../../Entry/Parts/RecoveryCodes/RecoveryCodes';
 import PasswordDialog from '../Parts/PasswordDialog/PasswordDialog';

@@ -1,4 +1,4 @@
-import { counted } from '../../../Helpers/counted';
+import { counted } from '#protocol/counted';
 
 export function othersSignedOut(count) {
   if (count === 0) return 'No other device was signed in.';

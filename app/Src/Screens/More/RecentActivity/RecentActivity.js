@@ -1,5 +1,5 @@
 import { Banner, Card, Page, Row } from '../../../Components';
-import useActivity from '../../../Hooks/more/useActivity';
+import { useActivity } from '../../../Hooks/more/useActivity';
 import { useTimeFormat } from '../../../Hooks/useTimeFormat';
 import LiveList from '../Parts/LiveList/LiveList';
 

@@ -1,6 +1,6 @@
 import { Page, Row, RowGroup, Section } from '../../../Components';
 import { FACTORS } from '../../../Helpers/factors';
-import useMember from '../../../Hooks/more/useMember';
+import { useMember } from '../../../Hooks/more/useMember';
 
 export default function Security({ navigation }) {
   const member = useMember();

@@ -1,5 +1,5 @@
 import { Card, Divider, Page, Text } from '../../../Components';
-import useOpenNotice from '../../../Hooks/content/useOpenNotice';
+import { useOpenNotice } from '../../../Hooks/content/useOpenNotice';
 import { useTimeFormat } from '../../../Hooks/useTimeFormat';
 import Unavailable from '../../Documents/Unavailable/Unavailable';
 

@@ -1,5 +1,5 @@
 import { List } from '../../../Components';
-import useLodgeList from '../../../Hooks/content/useLodgeList';
+import { useLodgeList } from '../../../Hooks/content/useLodgeList';
 import NoticeRow from '../Parts/NoticeRow/NoticeRow';
 
 const EMPTY = {

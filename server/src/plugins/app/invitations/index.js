@@ -1,7 +1,7 @@
 import fastifyPlugin from 'fastify-plugin';
 import pLimit from 'p-limit';
+import { counted } from '#protocol/counted';
 import { Problem } from '#protocol/problem';
-import { counted } from '#server/wording';
 import { documentsOf } from './documents.js';
 import { slipOf } from './slips.js';
 import { canBeInvited, canBeMailed, needsInvitation } from './standing.js';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { counted } from '#protocol/counted';
 import { CODE_ATTEMPTS } from '#protocol/sign-in';
 import { Cluster, Text } from '../../../../Components';
-import { counted } from '../../../../Helpers/counted';
 import useStyles from './AttemptsLeftStyles';
 
 export default function AttemptsLeft({ count }) {

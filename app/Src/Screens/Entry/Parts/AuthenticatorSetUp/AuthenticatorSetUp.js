@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Banner, Button, Card, Text } from '../../../../Components';
-import useOtherApps from '../../../../Hooks/entry/useOtherApps';
+import { useOtherApps } from '../../../../Hooks/entry/useOtherApps';
 import useStyles from './AuthenticatorSetUpStyles';
 import QrCode from './QrCode';
 

@@ -1,6 +1,6 @@
 import { CODE_DIGITS } from '#protocol/sign-in';
 import { Button } from '../../../../Components';
-import useAttempts from '../../../../Hooks/entry/useAttempts';
+import { useAttempts } from '../../../../Hooks/entry/useAttempts';
 import AuthenticatorSetUp from '../AuthenticatorSetUp/AuthenticatorSetUp';
 import Lockout from '../Lockout/Lockout';
 import CodeCard from './CodeCard';

@@ -1,8 +1,8 @@
 import { SECOND } from '#protocol/time';
 import { Button, notify } from '../../../../Components';
 import { countdown } from '../../../../Helpers/times';
-import useAction from '../../../../Hooks/useAction';
-import useCountdown from '../../../../Hooks/useCountdown';
+import { useAction } from '../../../../Hooks/useAction';
+import { useCountdown } from '../../../../Hooks/useCountdown';
 import Setback from '../Setback/Setback';
 
 export default function Resend({ step: { resendAt, unsent }, onResend }) {

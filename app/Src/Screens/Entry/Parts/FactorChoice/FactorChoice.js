@@ -1,6 +1,6 @@
 import { Row, RowGroup, Spinner } from '../../../../Components';
 import { FACTORS } from '../../../../Helpers/factors';
-import useAction from '../../../../Hooks/useAction';
+import { useAction } from '../../../../Hooks/useAction';
 import Setback from '../Setback/Setback';
 
 export default function FactorChoice({ methods, onChoose }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Button, Card, Text } from '../../../../Components';
-import useOtherApps from '../../../../Hooks/entry/useOtherApps';
+import { useOtherApps } from '../../../../Hooks/entry/useOtherApps';
 import { useLargeText } from '../../../../Theme';
 import useStyles from './RecoveryCodesStyles';
 

@@ -1,5 +1,5 @@
 import { notify, Row, RowGroup, Section, Text } from '../../../../Components';
-import useOtherApps from '../../../../Hooks/entry/useOtherApps';
+import { useOtherApps } from '../../../../Hooks/entry/useOtherApps';
 
 // "+44 (0)20…" is how many write a number, but the nought must not be dialled.
 const dialled = (phone) => phone.replace('(0)', '').replace(/[^\d+]/g, '');

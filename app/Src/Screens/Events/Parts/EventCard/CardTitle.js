@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '../../../../Components';
 import { useLargeText } from '../../../../Theme';
 import useStyles from './EventCardStyles';
 
-export default function CardTitle({ event, times }) {
+function CardTitle({ event, times }) {
   const styles = useStyles();
   const hasRoom = !useLargeText();
   const { day, month } = times.leaf(event.startAt);
@@ -33,3 +34,5 @@ export default function CardTitle({ event, times }) {
     </View>
   );
 }
+
+export default memo(CardTitle);

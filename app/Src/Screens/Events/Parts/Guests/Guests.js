@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { counted } from '#protocol/counted';
 import { ConfirmDialog, RowGroup, Section, Text } from '../../../../Components';
-import { counted } from '../../../../Helpers/counted';
 import { guestForm } from '../../../../Helpers/events/dinerForms';
 import { sameDiner } from '../../../../Helpers/events/replies';
 import { replyActions } from '../../../../Hooks/events/replyActions';

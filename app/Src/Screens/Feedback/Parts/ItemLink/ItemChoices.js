@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { COLLECTION_OF } from '#protocol/content';
 import { FirstFew, Row, RowGroup, Segmented, Text } from '../../../../Components';
-import useLodgeList from '../../../../Hooks/content/useLodgeList';
+import { useLodgeList } from '../../../../Hooks/content/useLodgeList';
 import { useCurrentLodge } from '../../../../Hooks/useCurrentLodge';
 import { useTimeFormat } from '../../../../Hooks/useTimeFormat';
 

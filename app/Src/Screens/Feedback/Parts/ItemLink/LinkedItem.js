@@ -1,5 +1,5 @@
 import { Fact } from '../../../../Components';
-import useItem from '../../../../Hooks/content/useItem';
+import { useItem } from '../../../../Hooks/content/useItem';
 
 export default function LinkedItem({ refType, refId }) {
   const title = useItem(refType, refId)?.title ?? 'an item that is no longer available';

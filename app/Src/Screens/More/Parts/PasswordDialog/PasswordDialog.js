@@ -1,6 +1,6 @@
 import { FormikProvider } from 'formik';
 import { ConfirmDialog, PasswordField } from '../../../../Components';
-import usePasswordForm from '../../../../Hooks/usePasswordForm';
+import { usePasswordForm } from '../../../../Hooks/usePasswordForm';
 import Setback from '../../../Entry/Parts/Setback/Setback';
 
 const validate = ({ password }) => (password ? {} : { password: 'Enter your password.' });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card, IconDisc, Pill, Text } from '../../../../Components';
-import useNoticeRead from '../../../../Hooks/content/useNoticeRead';
+import { useNoticeRead } from '../../../../Hooks/content/useNoticeRead';
 import { useTimeFormat } from '../../../../Hooks/useTimeFormat';
 import { useLargeText } from '../../../../Theme';
 import useStyles from './NoticeRowStyles';
