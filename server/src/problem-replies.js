@@ -13,6 +13,10 @@ export function toProblem(error) {
     const detail = `The request’s body is over the limit of ${MAX_BODY_BYTES / 1024} KB.`;
     return new Problem('too-large', { detail });
   }
+  // The form parser's errors have neither a code nor a status.
+  if (/^Multipart:|end of multipart data$/.test(error.message)) {
+    return new Problem('bad-request', { detail: 'The form did not arrive whole. Send it again.' });
+  }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     const kind = { 413: 'too-large', 415: 'unsupported-type' }[error.statusCode] ?? 'bad-request';
     return new Problem(kind, { detail: error.message });

@@ -3,7 +3,7 @@ import { ID_PATTERN } from '#protocol/ids';
 export const id = { type: 'string', pattern: ID_PATTERN.source };
 export const instant = { type: 'string', format: 'date-time' };
 export const flag = { type: 'boolean' };
-export const count = { type: 'integer', minimum: 0 };
+export const count = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
 export const anyText = { type: 'string' };
 export const degree = { type: 'integer', minimum: 1, maximum: 99 };
 export const noContent = { type: 'null', description: 'Done' };

@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import fc from 'fast-check';
 import { INSTALL_HEADER } from '#protocol/headers';
 import { DAY, MINUTE, toWireTime } from '#protocol/time';
 import { kindOf, startLodgeServer } from '#test/support/lodge-server';
-import { forbiddenBy, shapedLike } from '../support/inputs-from-schemas.js';
+import { forbiddenBy, samplesOf } from '../support/inputs-from-schemas.js';
 
-const SEED = Number(process.env.CABLETOW_SEED ?? 1717);
-const INPUTS_A_ROUTE = Number(process.env.CABLETOW_BAD_INPUTS ?? 30);
 const NO_FIELDS = { type: 'object' };
 
 const server = await startLodgeServer();
@@ -66,8 +63,7 @@ for (const { method, url, config, schema } of apiRoutes) {
   test(`${method} ${url} refuses bad input with its cause, and never faults`, async () => {
     const { idByNoun, [config.access]: request } = await newCallers();
     const call = (query, body) => request(method, addressOf(url, idByNoun, query), body);
-    const sample = (shape, numRuns) =>
-      fc.sample(shapedLike(shape, Object.values(idByNoun)), { seed: SEED, numRuns });
+    const sample = (shape, count) => samplesOf(shape, Object.values(idByNoun), count);
 
     async function assertNamed(field, reply) {
       const { status, body } = await reply;
@@ -86,8 +82,8 @@ for (const { method, url, config, schema } of apiRoutes) {
       }
     }
 
-    const bodies = bodySchema ? sample(bodySchema, INPUTS_A_ROUTE) : [];
-    for (const [index, query] of sample(querystring, INPUTS_A_ROUTE).entries()) {
+    const bodies = bodySchema ? sample(bodySchema) : [];
+    for (const [index, query] of sample(querystring).entries()) {
       const body = bodies[index] ?? (declaredBody && Buffer.from([0xff, 0, index]));
       const reply = await call(query, body);
       const answered = reply.status < 400 || (reply.status < 500 && kindOf(reply));

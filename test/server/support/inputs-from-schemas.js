@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { ID_PATTERN } from '#protocol/ids';
 
+const SEED = Number(process.env.CABLETOW_SEED ?? 1717);
+const INPUTS_A_ROUTE = Number(process.env.CABLETOW_BAD_INPUTS ?? 30);
+
 const AWKWARD_TEXTS = [
   ...['', ' ', '\0', '\ud800', '\u200b', '\r\nX: 1', '%', '../../x', '__proto__', 'constructor'],
   ...["' OR 1=1 --", '<b>&', '=1+1', '👴🏽', '-1', '1e999', 'NaN', '000000', 'a@b.example', '#fff'],
@@ -18,14 +21,13 @@ function textFor({ pattern, maxLength = 300 }, ids) {
   );
 }
 
-/** Values of the schema's shape, with awkward contents and these real ids. */
-export function shapedLike(schema, ids) {
+function shapedLike(schema, ids) {
   if (schema.enum) return fc.constantFrom(...schema.enum);
   const { properties = {}, required = [], minimum = 0, maximum = 2 ** 53 - 1 } = schema;
   const byType = {
     null: () => fc.constant(null),
     boolean: () => fc.boolean(),
-    integer: () => fc.constantFrom(minimum, minimum + 1, maximum, 1e300),
+    integer: () => fc.constantFrom(minimum, minimum + 1, maximum, 1e300, '1e999'),
     string: () => textFor(schema, ids),
     array: () => fc.array(shapedLike(schema.items, ids), { maxLength: 3 }),
     object: () =>
@@ -38,6 +40,10 @@ export function shapedLike(schema, ids) {
   };
   return fc.oneof(...typesOf(schema).map((type) => byType[type]()));
 }
+
+/** Seeded values of the schema's shape, with awkward contents and these real ids. */
+export const samplesOf = (schema, ids, numRuns = INPUTS_A_ROUTE) =>
+  fc.sample(shapedLike(schema, ids), { seed: SEED, numRuns });
 
 /** Values that the schema of one field forbids. */
 export function forbiddenBy(schema) {

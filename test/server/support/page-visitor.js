@@ -29,6 +29,8 @@ export function newVisitor(server, sessionToken) {
     return next ? request(next) : { path, status: reply.status, headers: reply.headers, html };
   }
 
+  const postRaw = (path, body, headers) => request(path, { method: 'POST', headers, body });
+
   let token;
   const csrfToken = async () =>
     (token ??= /name="_csrf" value="([^"]+)"/.exec((await request('/admin/sign-in')).html)[1]);
@@ -39,12 +41,9 @@ export function newVisitor(server, sessionToken) {
     cookieHeader,
     csrfToken,
     get: (path) => request(path),
+    postRaw,
     post: async (path, fields, headers) =>
-      request(path, {
-        method: 'POST',
-        headers,
-        body: bodyOf({ _csrf: await csrfToken(), ...fields }),
-      }),
+      postRaw(path, bodyOf({ _csrf: await csrfToken(), ...fields }), headers),
   };
 }
 

@@ -39,13 +39,14 @@ function refusalOf(failures, part = 'input') {
 }
 
 async function validation(app) {
-  const newAjv = (coerceTypes) =>
+  const newAjv = (options) =>
     addFormats(
-      new Ajv({ coerceTypes, useDefaults: true, allowUnionTypes: true, validateSchema: false }),
+      new Ajv({ ...options, useDefaults: true, allowUnionTypes: true, validateSchema: false }),
     );
   // JSON carries its own types. Queries, forms and command options carry only text.
-  const forJson = newAjv(false);
-  const forText = newAjv(true);
+  const forJson = newAjv();
+  // With strict numbers, "1e999" becomes Infinity and is then held to no minimum or maximum.
+  const forText = newAjv({ coerceTypes: true, strictNumbers: false });
 
   app.setValidatorCompiler(({ schema, httpPart }) =>
     (httpPart === 'body' ? forJson : forText).compile(schema),

@@ -3,10 +3,16 @@ import { TIME_HEADER } from '#protocol/headers';
 import { Problem } from '#protocol/problem';
 import { replyWithProblem } from '#server/problem-replies';
 
+async function refuseUnknownRoute({ method }) {
+  throw new Problem('not-found', { detail: `There is no such ${method} route.` });
+}
+
 async function replies(app) {
   app.setErrorHandler(replyWithProblem);
-  app.setNotFoundHandler(async (request) => {
-    throw new Problem('not-found', { detail: `There is no such ${request.method} route.` });
+  app.setNotFoundHandler(refuseUnknownRoute);
+  // The rest of /admin belongs to the Secretary's pages, which have an answer of their own.
+  app.register(async (api) => void api.setNotFoundHandler(refuseUnknownRoute), {
+    prefix: '/admin/api',
   });
 
   app.addHook('onRequest', (request, reply, done) => {
