@@ -26,6 +26,11 @@ test('a request with no signature, or a mangled one, is refused', async () => {
     { ...message.headers, Signature: '(((' },
     { ...message.headers, 'Signature-Input': input.replace('nonce="', 'nonce="x') },
     { ...message.headers, 'Signature-Input': 'sig=1' },
+    { ...message.headers, 'Signature-Input': '' },
+    { ...message.headers, 'Signature-Input': `${input};nonce="another"` },
+    { ...message.headers, 'Signature-Input': `${input}, ${input.replace('nonce="', 'nonce="x')}` },
+    { ...message.headers, Signature: 'sig=64' },
+    { ...message.headers, Signature: Signature.replace('sig=', 'other=') },
   ];
   for (const headers of variants)
     await refused('bad-signature', phone.send({ ...message, headers }));

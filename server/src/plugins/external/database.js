@@ -9,6 +9,10 @@ async function database(app) {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Savepoints would otherwise copy each changed page to a temporary file.
+  connection.pragma('temp_store = MEMORY');
+  // In pages of 4 KB. A longer log means that a busy page is copied to the database less often.
+  connection.pragma('wal_autocheckpoint = 8000');
   migrate(connection);
 
   app.decorate('database', connection);

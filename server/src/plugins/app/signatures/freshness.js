@@ -25,13 +25,18 @@ export function freshness(app) {
   );
   const insertPostdated = app.database.prepare('INSERT INTO postdated_nonces VALUES (?, ?)');
   const deleteStale = app.database.prepare('DELETE FROM postdated_nonces WHERE signed_at < ?');
+  // A replay bears its first date, so nothing dated after this needs looking for on disk.
+  let latestOnDisk = app.database
+    .prepare('SELECT ifnull(max(signed_at), 0) FROM postdated_nonces')
+    .pluck()
+    .get();
 
   const start = { date: Date.now(), tick: performance.now() };
   // If the clock is put back, the start moves with it, or nothing would be accepted for a while.
   const startedAt = (now) => Math.min(start.date, now - Math.floor(performance.now() - start.tick));
 
-  function assertUnseen(fingerprint) {
-    if (recent.has(fingerprint) || selectPostdated.get(fingerprint)) {
+  function assertUnseen(signedAt, fingerprint) {
+    if (recent.has(fingerprint) || (signedAt <= latestOnDisk && selectPostdated.get(fingerprint))) {
       throw replayed();
     }
   }
@@ -45,9 +50,10 @@ export function freshness(app) {
 
   const spendOnDisk = (signedAt, fingerprint) =>
     app.write(() => {
-      assertUnseen(fingerprint);
+      assertUnseen(signedAt, fingerprint);
       deleteStale.run(Date.now() - 2 * CLOCK_TOLERANCE);
       insertPostdated.run(signedAt, fingerprint);
+      latestOnDisk = Math.max(latestOnDisk, signedAt);
     });
 
   /** `signer` is a licence, `{ id, issuedAt }`, or `{ id }` for a key that has none yet. */
@@ -61,7 +67,7 @@ export function freshness(app) {
 
     const started = startedAt(now);
     if (signedAt < started && signer.issuedAt <= start.date) return refuseAsBefore(started);
-    assertUnseen(fingerprint);
+    assertUnseen(signedAt, fingerprint);
     recent.add(signedAt, fingerprint, now - CLOCK_TOLERANCE);
   };
 }

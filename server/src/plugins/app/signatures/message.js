@@ -1,50 +1,43 @@
 import { hash, verify } from 'node:crypto';
 import { promisify } from 'node:util';
-import { httpbis } from 'http-message-signatures';
+import { parseDictionary } from 'structured-headers';
 import { Problem } from '#protocol/problem';
-import {
-  contentDigest,
-  coveredFields,
-  DIGEST_HEADER,
-  SIGNATURE_ALGORITHM,
-  SIGNATURE_PARAMS,
-} from '#protocol/signing';
+import { contentDigest, coveredFields, DIGEST_HEADER } from '#protocol/signing';
+import { SECOND } from '#protocol/time';
 
 // With a callback the work is done on the thread pool.
 const verifyOffThread = promisify(verify);
 
-/** Checks a request against RFC 9421 and its body against the digest. Freshness is judged apart. */
-export async function verifyMessage({ method, url, headers, rawBody = '' }, publicKey) {
+/** The request's one signature, and the text that it must be of (RFC 9421, section 2.5). */
+function readSignature({ method, url, headers }) {
+  const input = headers['signature-input'];
+  const [[label, [, params]]] = parseDictionary(input);
+  const [bytes] = parseDictionary(headers.signature).get(label);
+
+  // The target exactly as the router read it. The protocol chooses the fields, never the sender.
+  const [path] = url.split('?', 1);
+  const target = { '@method': method, '@path': path, '@query': url.slice(path.length) || '?' };
+  const lines = coveredFields(headers).map((name) => `"${name}": ${target[name] ?? headers[name]}`);
+  const base = `${lines.join('\n')}\n"@signature-params": ${input.slice(label.length + 1)}`;
+  return { base, bytes, nonce: params.get('nonce'), created: params.get('created') };
+}
+
+async function soundSignatureOf(request, publicKey) {
+  const { base, bytes, nonce, created } = readSignature(request);
+  if (typeof nonce !== 'string' || !Number.isInteger(created)) return null;
+  const key = { key: publicKey, dsaEncoding: 'ieee-p1363' };
+  const isSound = await verifyOffThread('sha256', Buffer.from(base), key, new DataView(bytes));
+  return isSound ? { nonce, signedAt: created * SECOND } : null;
+}
+
+/** Checks a request's signature, and its body against the digest. Freshness is judged apart. */
+export async function verifyMessage(request, publicKey) {
+  const { headers, rawBody = '' } = request;
   if (!headers.signature) throw new Problem('bad-signature');
   if (headers[DIGEST_HEADER] !== contentDigest(hash('sha256', rawBody, 'base64'))) {
     throw new Problem('bad-signature', { detail: 'The request’s body is not what was signed.' });
   }
-
-  // The target exactly as the router read it, where the library would normalise it first.
-  const [path] = url.split('?', 1);
-  const target = { '@path': [path], '@query': [url.slice(path.length) || '?'] };
-  const key = { key: publicKey, dsaEncoding: 'ieee-p1363' };
-  let params;
-
-  const rules = {
-    requiredFields: coveredFields(headers),
-    requiredParams: SIGNATURE_PARAMS,
-    tolerance: Infinity,
-    componentParser: (name) => target[name],
-    keyLookup(found) {
-      // Only the first signature is weighed, so one request cannot cost many verifications.
-      if (params) return null;
-      params = found;
-      return {
-        algs: [SIGNATURE_ALGORITHM],
-        verify: (base, signature) => verifyOffThread('sha256', base, key, signature),
-      };
-    },
-  };
-  const verified = await httpbis.verifyMessage(rules, { method, url, headers }).catch(() => false);
-  const signedAt = Number(params?.created);
-  if (verified !== true || typeof params.nonce !== 'string' || !Number.isSafeInteger(signedAt)) {
-    throw new Problem('bad-signature');
-  }
-  return { nonce: params.nonce, signedAt };
+  const signature = await soundSignatureOf(request, publicKey).catch(() => null);
+  if (!signature) throw new Problem('bad-signature');
+  return signature;
 }

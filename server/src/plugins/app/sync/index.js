@@ -4,47 +4,54 @@ import { LRUCache } from 'lru-cache';
 
 const CACHE_BYTES = 16 * 1024 * 1024;
 const NEVER_CHANGED = '0';
+const MARKS_OF = 'SELECT collection, mark FROM sync_marks WHERE owner_id = ?';
 
 // Random rather than counted, so that a tag from before a restore never matches one after it.
 const newMark = () => randomInt(2 ** 48 - 1).toString(36);
 
 async function sync(app) {
   const collections = [];
-  const selectMarks = app.database
-    .prepare('SELECT collection, mark FROM sync_marks WHERE owner_id IN (?, ?)')
-    .raw();
+  const selectMarks = app.database.prepare(`${MARKS_OF} UNION ALL ${MARKS_OF}`).raw();
   const replaceMark = app.database.prepare('REPLACE INTO sync_marks VALUES (?, ?, ?)');
   const serialised = new LRUCache({
     maxSize: CACHE_BYTES,
     sizeCalculation: (part, key) => part.length + key.length,
   });
 
-  function serialise({ name, owner, load }, mark, caller) {
-    const ownerId = owner === 'lodge' ? caller.lodgeId : caller.memberId;
-    const key = `${name} ${ownerId} ${caller.degree} ${mark}`;
-    let part = serialised.get(key);
-    if (!part) {
-      part = Buffer.from(`,"${name}":${JSON.stringify(load(caller))}`);
-      serialised.set(key, part);
-    }
+  /** His present tag, and for each collection that differs from `since` the key of its JSON. */
+  function compare({ lodgeId, memberId, degree }, since) {
+    const markByName = new Map(selectMarks.all(lodgeId, memberId));
+    const marks = collections.map(({ name }) => markByName.get(name) ?? NEVER_CHANGED);
+    const viewer = `${memberId}-${degree}-${collections.length}`;
+    const [knownViewer, ...knownMarks] = since.split('.');
+
+    const changed = [];
+    collections.forEach(({ name, owner, load }, index) => {
+      if (knownViewer === viewer && knownMarks[index] === marks[index]) return;
+      const key = `${name} ${owner === 'lodge' ? lodgeId : memberId} ${degree} ${marks[index]}`;
+      changed.push({ name, load, key });
+    });
+    return { tag: `${viewer}.${marks.join('.')}`, changed };
+  }
+
+  function serialise({ name, load, key }, caller) {
+    const part = Buffer.from(`,"${name}":${JSON.stringify(load(caller))}`);
+    serialised.set(key, part);
     return part;
   }
 
-  // One read transaction, because the command may write between the marks and the lists.
-  const changesSince = app.database.transaction((caller, since = '') => {
-    const markByName = new Map(selectMarks.all(caller.lodgeId, caller.memberId));
-    const marks = collections.map(({ name }) => markByName.get(name) ?? NEVER_CHANGED);
-    const viewer = `${caller.memberId}-${caller.degree}-${collections.length}`;
-    const [knownViewer, ...knownMarks] = since.split('.');
+  const bodyOf = ({ tag, changed }, partFor) => [`{"tag":"${tag}"`, ...changed.map(partFor), '}'];
+  const cached = ({ key }) => serialised.get(key);
 
-    const parts = collections.flatMap((collection, index) =>
-      knownViewer === viewer && knownMarks[index] === marks[index]
-        ? []
-        : [serialise(collection, marks[index], caller)],
-    );
-    const tag = [viewer, ...marks].join('.');
-    return Buffer.concat([Buffer.from(`{"tag":"${tag}"`), ...parts, Buffer.from('}')]);
-  });
+  // One read transaction, because the command may write between the marks and the lists.
+  const loadChanges = app.database.transaction((caller, since) =>
+    bodyOf(compare(caller, since), (change) => cached(change) ?? serialise(change, caller)),
+  );
+
+  function changesSince(caller, since = '') {
+    const parts = bodyOf(compare(caller, since), cached);
+    return parts.every(Boolean) ? parts : loadChanges(caller, since);
+  }
 
   app.decorate('sync', {
     collections,
@@ -63,7 +70,7 @@ async function sync(app) {
       replaceMark.run(ownerId, name, newMark());
     },
 
-    /** A JSON body with the new tag and, whole, each collection that differs from `since`. */
+    /** The parts of a JSON body: the new tag and, whole, each collection that differs from `since`. */
     changesSince,
   });
 }
