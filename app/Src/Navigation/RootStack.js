@@ -29,11 +29,13 @@ export default function RootStack({ stage, lodgeId }) {
     <SwitcherHost onAddLodge={openActivation}>
       <NavigationContainer ref={navigationRef} theme={theme} onStateChange={keepPlace}>
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-          <Stack.Group navigationKey={`${stage}/${lodgeId}`}>
-            {STAGES[stage].map((screen) => (
-              <Stack.Screen key={screen.name} {...screen} />
-            ))}
-          </Stack.Group>
+          {STAGES[stage].map(({ outlastsSwitch, ...screen }) => (
+            <Stack.Screen
+              key={screen.name}
+              navigationKey={outlastsSwitch ? undefined : `${stage}/${lodgeId}`}
+              {...screen}
+            />
+          ))}
           <Stack.Screen name="Activation" component={Activation} />
         </Stack.Navigator>
       </NavigationContainer>

@@ -17,5 +17,8 @@ export const STAGES = {
   signingIn: signIn,
   locked: [{ name: 'Unlock', component: Unlock, options: atOnce }],
   revoked: [{ name: 'Revoked', component: Revoked, options: atOnce }],
-  open: [{ name: 'Home', component: LodgeTabs, options: atOnce }, ...lodgeScreens],
+  open: [
+    { name: 'Home', component: LodgeTabs, options: atOnce, outlastsSwitch: true },
+    ...lodgeScreens,
+  ],
 };

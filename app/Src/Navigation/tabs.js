@@ -1,7 +1,7 @@
 import { useRefusalCount } from '../Hooks/events/useReplyAlerts';
 import { useCurrentLodge } from '../Hooks/useCurrentLodge';
 import { useUnreadCount } from '../Hooks/useUnreadCount';
-import EventList from '../Screens/Events/EventList/EventList';
+import EventsTab from '../Screens/Events/EventsTab/EventsTab';
 import Files from '../Screens/Files/Files/Files';
 import Library from '../Screens/Library/Library/Library';
 import More from '../Screens/More/More/More';
@@ -14,7 +14,8 @@ export const tabs = [
     name: 'Events',
     label: 'Events',
     icon: 'calendar-outline',
-    component: EventList,
+    component: EventsTab,
+    outlastsSwitch: true,
     useBadge: useRefusalCount,
   },
   { name: 'Library', label: 'Library', icon: 'library-outline', component: Library },

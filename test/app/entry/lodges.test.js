@@ -5,6 +5,7 @@ import {
   atHomeOf,
   gone,
   openSwitcher,
+  openTab,
   press,
   see,
   signIn,
@@ -20,6 +21,12 @@ async function inTwoLodges() {
   await phone.signIn(current.lodge, current.member);
   await atHomeOf(phone, current.lodge);
   return { phone, other, current };
+}
+
+async function switchTo(phone, lodge) {
+  await openSwitcher(phone);
+  await press(phone, new RegExp(`^${lodge.name}(,|$)`));
+  await atHomeOf(phone, lodge);
 }
 
 const licencesOf = (lodge) => server.call('app.licences.list', lodge.actor);
@@ -45,6 +52,48 @@ describe('the Switcher', () => {
     await press(phone, `${other.lodge.name}, 1 unread`);
     await atHomeOf(phone, other.lodge);
     expect(phone.screen.getByRole('tab', { name: 'Notices, 1 unread' })).toBeTruthy();
+  });
+
+  test('keeps each lodge’s list as he left it, out of sight, until that lodge closes', async () => {
+    const { phone, other, current } = await inTwoLodges();
+    const startAt = new Date(Date.now() + 30 * DAY).toISOString();
+    await server.admin(current.lodge, 'POST', '/admin/api/events', { title: 'Supper', startAt });
+    await phone.sync(current.lodge.lodgeId);
+    await press(phone, /^Needs my reply/, 'radio');
+    await see(phone, 'Supper');
+
+    await switchTo(phone, other.lodge);
+    await see(phone, 'No upcoming events');
+    expect(phone.screen.queryByText('Supper')).toBeNull();
+
+    await switchTo(phone, current.lodge);
+    await see(phone, 'Supper');
+    expect(
+      phone.screen.getByRole('radio', { name: /^Needs my reply/, checked: true }),
+    ).toBeTruthy();
+
+    await switchTo(phone, other.lodge);
+    await phone.load('Services/session/signOut').signOut(current.lodge.lodgeId);
+    await until(() =>
+      expect(phone.screen.queryByText('Supper', { includeHiddenElements: true })).toBeNull(),
+    );
+  });
+
+  test('leaves him on the same tab, with only the chosen lodge’s things', async () => {
+    const { phone, other, current } = await inTwoLodges();
+    for (const [{ lodge }, title] of [
+      [other, 'Parking'],
+      [current, 'Dues'],
+    ]) {
+      await server.admin(lodge, 'POST', '/admin/api/notices', { title, body: 'Please note.' });
+      await phone.sync(lodge.lodgeId);
+    }
+    await openTab(phone, 'Notices');
+    await see(phone, 'Dues');
+
+    await switchTo(phone, other.lodge);
+    await see(phone, 'Parking');
+    expect(phone.screen.queryByText('Dues', { includeHiddenElements: true })).toBeNull();
   });
 
   test('says which lodges are locked or signed out, and each has a way to the others', async () => {

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { currentLodgeId } from '../../Services/memberships';
 import { switchLodge } from '../../Services/session/switchLodge';
 
-// A switch replaces every screen, so where he was going waits here for the new lodge's first one.
+// A switch closes every screen over the tabs, so where he was going waits here until it is done.
 let onward = null;
 
 /** Returns `open(name, params)` for a screen of this lodge, which it switches to if need be. */

@@ -1,9 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Button } from '../../../Components';
 import { underMonthHeadings } from '../../../Helpers/events/agenda';
 import { useUpcomingEvents } from '../../../Hooks/events/useEventList';
-import { useOnwardScreen } from '../../../Hooks/events/useLodgeScreens';
-import { useCurrentLodge } from '../../../Hooks/useCurrentLodge';
 import { useHasSeveralLodges } from '../../../Hooks/useLodges';
 import { useSync } from '../../../Hooks/useSync';
 import { useLargeText } from '../../../Theme';
@@ -29,15 +28,14 @@ const WHEN_EMPTY = {
   },
 };
 
-export default function EventList({ navigation }) {
-  const lodge = useCurrentLodge();
+export default function EventList({ lodge }) {
+  const navigation = useNavigation();
   const { lodgeId, timeZone } = lodge;
   const { events, now, loaded, hasPast, filter, setFilter } = useUpcomingEvents(lodge);
   const { refresh, refreshing, failure } = useSync(lodgeId);
   const rows = useMemo(() => underMonthHeadings(events, () => timeZone), [events, timeZone]);
   const hasSeveral = useHasSeveralLodges();
   const largeText = useLargeText();
-  useOnwardScreen(lodgeId);
 
   const linkTo = (screen, title, icon) => (
     <Button
