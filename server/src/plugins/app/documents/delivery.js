@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import { wrapContentKey } from '#protocol/content-keys';
 import { Problem } from '#protocol/problem';
+import { readRange } from '../blobs/read-range.js';
 
 const ONE_RANGE = /^bytes=(?:(\d+)-(\d*)|-(\d+))$/;
 
@@ -42,6 +43,6 @@ export function delivery(app, queries) {
       await blob.close();
       throw refusal;
     }
-    return { start, end, sizeBytes, wrappedKey, bytes: blob.createReadStream({ start, end }) };
+    return { start, end, sizeBytes, wrappedKey, bytes: readRange(blob, start, end) };
   };
 }

@@ -4,8 +4,9 @@ import { normalisePassword } from '#protocol/passwords';
 import { tidyCode } from '#protocol/sign-in';
 import { newToken } from '#server/random';
 
-function argon2idHasher({ normalise, cost, atOnce }) {
-  const inTurn = pLimit(atOnce);
+function argon2idHasher({ normalise, cost }) {
+  // One at a time, so that a crowd signing in leaves the other cores to everyone else's requests.
+  const inTurn = pLimit(1);
   const hash = (typed) => inTurn(() => argon2.hash(normalise(typed), cost));
   let decoy;
 
@@ -21,16 +22,13 @@ function argon2idHasher({ normalise, cost, atOnce }) {
   };
 }
 
-// Node's pool has four threads. Sign-ins get two, which leaves room for signatures and downloads.
 export const ownPasswords = argon2idHasher({
   normalise: normalisePassword,
   cost: { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 },
-  atOnce: 2,
 });
 
 // These are random and short-lived, so a light hash is enough, and a whole roll is invited quickly.
 export const temporaryPasswords = argon2idHasher({
   normalise: tidyCode,
   cost: { memoryCost: 512, timeCost: 1, parallelism: 1 },
-  atOnce: 1,
 });
