@@ -18,6 +18,14 @@ export default {
       await phone.control('sync', each.lodgeId);
     }
     await shot('home');
+    await openSwitcher(phone);
+    await phone.press(new RegExp(`^${other.name}`));
+    await phone.see('No upcoming events');
+    await shot('switched');
+    await openSwitcher(phone);
+    await phone.press(new RegExp(`^${lodge.name}`));
+    await phone.gone('No upcoming events');
+    await shot('switched-back');
 
     await phone.relaunch();
     await unlock(phone, member);

@@ -11,5 +11,5 @@ export default makeStyles(({ colors, space, radius }) => ({
   body: { gap: space.sm },
   beside: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { maxWidth: '100%', backgroundColor: colors.card },
+  action: { maxWidth: '100%', paddingHorizontal: space.lg, backgroundColor: colors.card },
 }));

@@ -11,6 +11,7 @@ export default function EventLinks({ event, summons, now }) {
 
   return (
     <>
+      {obstacle && <Banner tone="warning" {...obstacle} />}
       <RowGroup>
         {summons && (
           <Row
@@ -30,7 +31,6 @@ export default function EventLinks({ event, summons, now }) {
           />
         )}
       </RowGroup>
-      {obstacle && <Banner tone="warning" {...obstacle} />}
     </>
   );
 }
