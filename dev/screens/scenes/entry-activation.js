@@ -41,7 +41,10 @@ const inColours = ([name, colours]) => [
 
 export default {
   async 'finding a lodge'({ server, phone, shot, addSampleLodge }) {
-    const [lodge, suspended] = await Promise.all([addSampleLodge(), addSampleLodge()]);
+    const [lodge, suspended] = await Promise.all([
+      addSampleLodge({ number: 'LIGHT7' }),
+      addSampleLodge(),
+    ]);
     await server.admin(suspended, 'POST', '/admin/api/lodge/suspend');
     async function attempt(number, outcome, name) {
       await findLodge(phone, number);
