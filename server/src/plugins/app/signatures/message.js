@@ -8,6 +8,9 @@ import { SECOND } from '#protocol/time';
 // With a callback the work is done on the thread pool.
 const verifyOffThread = promisify(verify);
 
+const digestOfBody = (body) => contentDigest(hash('sha256', body, 'base64'));
+const NO_BODY_DIGEST = digestOfBody('');
+
 /** The request's one signature, and the text that it must be of (RFC 9421, section 2.5). */
 function readSignature({ method, url, headers }) {
   const input = headers['signature-input'];
@@ -32,9 +35,9 @@ async function soundSignatureOf(request, publicKey) {
 
 /** Checks a request's signature, and its body against the digest. Freshness is judged apart. */
 export async function verifyMessage(request, publicKey) {
-  const { headers, rawBody = '' } = request;
+  const { headers, rawBody } = request;
   if (!headers.signature) throw new Problem('bad-signature');
-  if (headers[DIGEST_HEADER] !== contentDigest(hash('sha256', rawBody, 'base64'))) {
+  if (headers[DIGEST_HEADER] !== (rawBody ? digestOfBody(rawBody) : NO_BODY_DIGEST)) {
     throw new Problem('bad-signature', { detail: 'The request’s body is not what was signed.' });
   }
   const signature = await soundSignatureOf(request, publicKey).catch(() => null);

@@ -11,7 +11,9 @@ const newMark = () => randomInt(2 ** 48 - 1).toString(36);
 
 async function sync(app) {
   const collections = [];
-  const selectMarks = app.database.prepare(`${MARKS_OF} UNION ALL ${MARKS_OF}`).raw();
+  const selectMarks = app.database
+    .prepare(`SELECT json_group_object(collection, mark) FROM (${MARKS_OF} UNION ALL ${MARKS_OF})`)
+    .pluck();
   const replaceMark = app.database.prepare('REPLACE INTO sync_marks VALUES (?, ?, ?)');
   const serialised = new LRUCache({
     maxSize: CACHE_BYTES,
@@ -20,18 +22,20 @@ async function sync(app) {
 
   /** His present tag, and for each collection that differs from `since` the key of its JSON. */
   function compare({ lodgeId, memberId, degree }, since) {
-    const markByName = new Map(selectMarks.all(lodgeId, memberId));
-    const marks = collections.map(({ name }) => markByName.get(name) ?? NEVER_CHANGED);
+    const markByName = JSON.parse(selectMarks.get(lodgeId, memberId));
+    const marks = collections.map(({ name }) => markByName[name] ?? NEVER_CHANGED);
     const viewer = `${memberId}-${degree}-${collections.length}`;
-    const [knownViewer, ...knownMarks] = since.split('.');
-
+    const tag = `${viewer}.${marks.join('.')}`;
     const changed = [];
+    if (tag === since) return { tag, changed };
+
+    const [knownViewer, ...knownMarks] = since.split('.');
     collections.forEach(({ name, owner, load }, index) => {
       if (knownViewer === viewer && knownMarks[index] === marks[index]) return;
       const key = `${name} ${owner === 'lodge' ? lodgeId : memberId} ${degree} ${marks[index]}`;
       changed.push({ name, load, key });
     });
-    return { tag: `${viewer}.${marks.join('.')}`, changed };
+    return { tag, changed };
   }
 
   function serialise({ name, load, key }, caller) {
