@@ -26,8 +26,10 @@ function change(entries) {
   state.entries = entries;
 }
 
-// Android reads dates in this one form.
 function checked(entry) {
+  // iOS refuses a zone that the system does not know, as its formatter does.
+  if (onIos) new Intl.DateTimeFormat('en', { timeZone: entry.timeZone }).format();
+  // Android reads dates in this one form.
   for (const date of [entry.startDate, entry.endDate]) {
     if (new Date(date).toISOString() !== date)
       throw new Error(`Date '${date}' could not be parsed`);

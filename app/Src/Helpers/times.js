@@ -1,6 +1,6 @@
 import { counted } from '#protocol/counted';
 import { DAY, HOUR, MINUTE, SECOND } from '#protocol/time';
-import { wallClock } from './wallClock';
+import { phoneKnowsZone, wallClock } from './wallClock';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const MONTHS = [
@@ -43,11 +43,13 @@ export function timeWording({ phoneZone, lodgeZone = phoneZone, twelveHour }) {
       ? `${hour % 12 || 12}:${twoDigits(minute)}\u00a0${hour < 12 ? 'am' : 'pm'}`
       : `${twoDigits(hour)}:${twoDigits(minute)}`;
 
-  const inLodge = (at) => wallClock(at, lodgeZone);
+  // A phone that cannot tell the lodge's time shows its own, and always says so.
+  const knowsLodgeTime = phoneKnowsZone(lodgeZone);
+  const inLodge = (at) => wallClock(at, knowsLodgeTime ? lodgeZone : phoneZone);
   const onPhone = (at) => wallClock(at, phoneZone);
+  const readsAlike = (at) => knowsLodgeTime && timeOf(inLodge(at)) === timeOf(onPhone(at));
 
   return {
-    zone: lodgeZone,
     date: (at) => dateOf(inLodge(at)),
     day: (at) => dayOf(inLodge(at)),
     time: (at) => timeOf(inLodge(at)),
@@ -82,7 +84,7 @@ export function timeWording({ phoneZone, lodgeZone = phoneZone, twelveHour }) {
       if (lodge.dayNumber !== phone.dayNumber) {
         return `${shortDayOf(phone)}, ${timeOf(phone)} your time`;
       }
-      return timeOf(lodge) === timeOf(phone) ? null : `${timeOf(phone)} your time`;
+      return readsAlike(at) ? null : `${timeOf(phone)} your time`;
     },
 
     /** For a moment to come. Today and tomorrow are the reader's, so they go by the phone's zone. */
@@ -91,7 +93,7 @@ export function timeWording({ phoneZone, lodgeZone = phoneZone, twelveHour }) {
       const days = wall.dayNumber - onPhone(now).dayNumber;
       if (days >= DAYS_TOLD_BY_COUNT) return `on ${shortDayOf(inLodge(at))}`;
       if (days > 1) return `in ${days} days`;
-      const whose = timeOf(wall) === timeOf(inLodge(at)) ? '' : ' your time';
+      const whose = readsAlike(at) ? '' : ' your time';
       return `${days === 1 ? 'tomorrow' : 'today'} at ${timeOf(wall)}${whose}`;
     },
 

@@ -4,9 +4,9 @@ const formatters = new Map();
 
 // Hermes leans on each platform's own formatter, and the two agree only on `format` with numeric
 // fields. So Intl supplies the digits here, and the words come from our own tables.
-function formatterFor(timeZone) {
-  if (!formatters.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
+function newFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: 'numeric',
@@ -15,10 +15,18 @@ function formatterFor(timeZone) {
       minute: 'numeric',
       hour12: false,
     });
-    formatters.set(timeZone, formatter);
+  } catch {
+    return null;
   }
-  return formatters.get(timeZone);
 }
+
+function formatterFor(zone) {
+  if (!formatters.has(zone)) formatters.set(zone, newFormatter(zone));
+  return formatters.get(zone);
+}
+
+/** The zones are the system's, so an old phone lacks those named since its last update. */
+export const phoneKnowsZone = (zone) => formatterFor(zone) !== null;
 
 // An iPhone's own choice of a 12-hour clock can overrule `hour12`.
 function hourOfDay(hour, text) {
@@ -26,9 +34,9 @@ function hourOfDay(hour, text) {
   return hour % (/am/i.test(text) ? 12 : 24);
 }
 
-/** What the calendar and the clock on a wall in `zone` show at that moment. */
+/** What the calendar and the clock show at that moment in `zone`, or failing that on the phone. */
 export function wallClock(at, zone) {
-  const text = formatterFor(zone).format(new Date(at));
+  const text = (formatterFor(zone) ?? formatterFor()).format(new Date(at));
   const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
   const midnight = new Date(Date.UTC(year, month - 1, day));
   return {

@@ -6,6 +6,7 @@ import {
   findCalendarEntries,
   hasCalendarAccess,
 } from '../../Device/calendar';
+import { phoneKnowsZone } from '../../Helpers/wallClock';
 import { membershipOf } from '../memberships';
 import { readRecord, updateRecord } from '../records';
 import { eventOf } from './stored';
@@ -17,12 +18,17 @@ const inTurn = new Mutex();
 
 const markOf = (lodgeId, eventId = '') => `cabletow/${lodgeId}/${eventId}`;
 
+function zoneOf(lodgeId) {
+  const { timeZone } = membershipOf(lodgeId);
+  return phoneKnowsZone(timeZone) ? timeZone : 'UTC';
+}
+
 // A calendar may be shared or copied to a cloud, so the description and the guests stay out of it.
 const entryFor = (lodgeId, event) => ({
   title: event.cancelled ? `Cancelled: ${event.title}` : event.title,
   startDate: event.startAt,
   endDate: event.endAt,
-  timeZone: membershipOf(lodgeId).timeZone,
+  timeZone: zoneOf(lodgeId),
   location: event.location,
   notes: `Cabletow keeps this entry up to date.\n${markOf(lodgeId, event.id)}`,
 });
